@@ -1,0 +1,36 @@
+import { createHeadingHistory } from './createHeadingHistory.js';
+
+const TURN_ANGLES_DEG = { low: 60, medium: 45, high: 30 };
+const TURN_WINDOW_MS = 4000;
+const SIGNAL_DURATION_MS = 3000;
+const COOL_DOWN_MS = 10000;
+
+/** Auto Direction: reports a turn for 3 s, then ignores the heading for 10 s. */
+export function createAutoTurnDetector(autoSensitivity) {
+  const turnAngleDeg = TURN_ANGLES_DEG[autoSensitivity];
+  const history = createHeadingHistory(TURN_WINDOW_MS);
+  let direction = null;
+  let startMs = -Infinity;
+
+  function update({ nowMs, headingDeg, isHeadingValid, canConfirmTurn }) {
+    if (nowMs - startMs >= SIGNAL_DURATION_MS) direction = null;
+    if (!isHeadingValid || nowMs - startMs < SIGNAL_DURATION_MS + COOL_DOWN_MS) {
+      history.clear();
+      return direction;
+    }
+    const { left, right } = history.addHeading(nowMs, headingDeg);
+    if (canConfirmTurn && Math.max(left, right) >= turnAngleDeg) {
+      direction = left > right ? 'left' : 'right';
+      startMs = nowMs;
+    }
+    return direction;
+  }
+
+  /** Ends the reported turn and discards the heading history. A cool-down continues. */
+  function cancel() {
+    direction = null;
+    history.clear();
+  }
+
+  return { update, cancel };
+}

@@ -1,0 +1,30 @@
+import { chainSmoothers, createConditionTimer, createVectorSmoother } from './filters.js';
+import { getLength } from './vector.js';
+
+const ACCELERATION_STAGE_MS = 200;
+const MIN_ACCELERATION_MPS2 = 0.15;
+const MIN_VIBRATION_MPS2 = 0.35;
+const START_DELAY_MS = 2000;
+const STOP_DELAY_MS = 4000;
+// Once moving, a jolt shorter than this does not restart STOP_DELAY_MS.
+const MIN_ACTIVITY_MS = 1000;
+
+/** A bicycle is moving after 2 s of acceleration or road vibration, and until 4 s have passed without either. */
+export function createBicycleMovementDetector() {
+  const smoothAcceleration = chainSmoothers(createVectorSmoother, ACCELERATION_STAGE_MS);
+  const measureActiveDuration = createConditionTimer();
+  const measureIdleDuration = createConditionTimer();
+  let moving = false;
+
+  function update({ deltaMs, linearAcceleration, vibrationMps2 }) {
+    const accelerationMps2 = getLength(smoothAcceleration(linearAcceleration, deltaMs));
+    const isActive = accelerationMps2 > MIN_ACCELERATION_MPS2 || vibrationMps2 > MIN_VIBRATION_MPS2;
+    const activeMs = measureActiveDuration(isActive, deltaMs);
+    if (measureIdleDuration(activeMs < MIN_ACTIVITY_MS, deltaMs) >= STOP_DELAY_MS) moving = false;
+    if (activeMs >= START_DELAY_MS) moving = true;
+    return { moving, isActive, isCadenceDropping: false, cadenceSpm: null, stepAgeMs: null };
+  }
+
+  // Pedalling registers as steps on some phones, so the count is ignored.
+  return { update, addStepCount: () => {} };
+}
