@@ -9,17 +9,19 @@ import { startListening } from './startListening.js';
 export const createAudio = ({ speechModule, audioModule, platform }) => {
   const audioSession = createAudioSession({ audioModule, platform });
   const recognizer = createRecognizer({ speechModule, audioSession });
-  const { getPermissions, requestPermissions } = createSpeechPermissions(speechModule);
+  const { getPermissions, requestPermissions } = createSpeechPermissions({ speechModule, platform });
   const { isOnDeviceSupported, getLanguageStatus, downloadLanguage } = createSpeechLanguages({ speechModule, platform });
+  let stopListening;
+
+  // There is one microphone, so a new listener replaces the previous one.
+  const replaceListener = (options) => {
+    stopListening?.();
+    stopListening = startListening({ recognizer, audioSession, platform, isOnDeviceSupported, getPermissions }, options);
+    return stopListening;
+  };
 
   return {
-    speech: {
-      getPermissions,
-      requestPermissions,
-      getLanguageStatus,
-      downloadLanguage,
-      startListening: (options) => startListening({ recognizer, audioSession, platform, isOnDeviceSupported, getPermissions }, options),
-    },
+    speech: { getPermissions, requestPermissions, getLanguageStatus, downloadLanguage, startListening: replaceListener },
     sound: createSoundPlayer({ audioModule, audioSession }),
   };
 };

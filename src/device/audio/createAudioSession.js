@@ -9,6 +9,7 @@ const CONFIGURE_TIMEOUT_MS = 1000;
 export const createAudioSession = ({ audioModule, platform }) => {
   const holders = new Set();
   let appliedMode = 'inactive';
+  let isRetryDue = false;
   let configurationQueue = Promise.resolve();
 
   const getRequiredMode = () => {
@@ -33,12 +34,14 @@ export const createAudioSession = ({ audioModule, platform }) => {
       await withTimeout(applyMode(mode), CONFIGURE_TIMEOUT_MS);
       appliedMode = mode;
     } catch {
-      // The native mode is unknown, so the next change applies it again. The recognizer sets its own category at start.
+      // The native mode is unknown, so its next use applies it again. The recognizer sets its own category at start.
       appliedMode = null;
+      isRetryDue = true;
     }
   };
 
   const queueUpdate = () => {
+    isRetryDue = false;
     configurationQueue = configurationQueue.then(updateMode);
   };
 
@@ -54,6 +57,9 @@ export const createAudioSession = ({ audioModule, platform }) => {
     },
 
     /** Resolves when the queued mode changes have finished or failed. */
-    waitUntilConfigured: () => configurationQueue,
+    waitUntilConfigured: () => {
+      if (isRetryDue) queueUpdate();
+      return configurationQueue;
+    },
   };
 };

@@ -1,3 +1,4 @@
+import { ignoreFailure } from '../../helpers/ignoreFailure.js';
 import { PHRASES } from '../../voice/phrases.js';
 
 const START_TIMEOUT_MS = 5000;
@@ -30,13 +31,13 @@ export const createRecognizer = ({ speechModule, audioSession }) => {
 
   const setPhase = (nextPhase) => {
     phase = nextPhase;
+    if (phase !== 'idle') releaseSession ??= audioSession.acquire('recording');
     clearTimeout(phaseTimer);
     if (phase === 'starting') phaseTimer = setTimeout(failStart, START_TIMEOUT_MS);
     if (phase === 'closing') phaseTimer = setTimeout(finishClosing, END_TIMEOUT_MS);
   };
 
   const startNative = () => {
-    releaseSession ??= audioSession.acquire('recording');
     isStartPending = true;
     setPhase('starting');
     try {
@@ -48,11 +49,8 @@ export const createRecognizer = ({ speechModule, audioSession }) => {
 
   const abortNative = () => {
     setPhase('closing');
-    try {
-      speechModule.abort();
-    } catch {
-      // END_TIMEOUT_MS completes the phase.
-    }
+    // If the call fails, END_TIMEOUT_MS completes the phase.
+    ignoreFailure(() => speechModule.abort());
   };
 
   const endRun = (errorName) => {
@@ -116,11 +114,11 @@ export const createRecognizer = ({ speechModule, audioSession }) => {
   };
 
   /**
-   * Starts `run` ({ voiceLang, onStart, onResult, onNoMatch, onEnd }) in place of the current one and returns a cancel function.
+   * Starts `run` ({ voiceLang, onStart, onResult, onNoMatch, onEnd }) and returns a cancel function.
+   * The previous run must have ended or been cancelled.
    * `onEnd(errorName)` is called at most once, with null if there was no error, and never after a cancel.
    */
   const startRun = (run) => {
-    cancelRun(currentRun);
     currentRun = run;
     if (phase === 'idle') startNative();
     return () => cancelRun(run);

@@ -4,17 +4,11 @@ import hazardSound from '../../../assets/sounds/hazard.wav';
 import leftSound from '../../../assets/sounds/left.wav';
 import rightSound from '../../../assets/sounds/right.wav';
 import successSound from '../../../assets/sounds/success.wav';
+import { ignoreFailure } from '../../helpers/ignoreFailure.js';
 
 const SOUND_ASSETS = { left: leftSound, right: rightSound, hazard: hazardSound, end: endSound, alert: alertSound, success: successSound };
 // Longer than the longest sound, so that a cue that was played just before the last release finishes.
 const UNLOAD_DELAY_MS = 900;
-
-// A sound is never required for a signal, so synchronous and asynchronous failures are both discarded.
-const runIgnoringFailure = async (operation) => {
-  try {
-    await operation();
-  } catch {}
-};
 
 export const createSoundPlayer = ({ audioModule, audioSession }) => {
   const holders = new Set();
@@ -33,8 +27,8 @@ export const createSoundPlayer = ({ audioModule, audioSession }) => {
   const unloadPlayers = () => {
     players.forEach((player) => {
       // `remove` only unregisters the player from the module; `release` frees the native object.
-      runIgnoringFailure(() => player.remove());
-      runIgnoringFailure(() => player.release());
+      ignoreFailure(() => player.remove());
+      ignoreFailure(() => player.release());
     });
     players.clear();
     releaseSession();
@@ -47,7 +41,7 @@ export const createSoundPlayer = ({ audioModule, audioSession }) => {
     holders.add(holder);
     clearTimeout(unloadTimer);
     releaseSession ??= audioSession.acquire('playback');
-    Object.keys(SOUND_ASSETS).forEach((name) => runIgnoringFailure(() => loadPlayer(name)));
+    Object.keys(SOUND_ASSETS).forEach((name) => ignoreFailure(() => loadPlayer(name)));
 
     return () => {
       if (holders.delete(holder) && holders.size === 0) unloadTimer = setTimeout(unloadPlayers, UNLOAD_DELAY_MS);
@@ -56,7 +50,7 @@ export const createSoundPlayer = ({ audioModule, audioSession }) => {
 
   const play = (name) => {
     if (holders.size === 0 || !(name in SOUND_ASSETS)) return;
-    runIgnoringFailure(async () => {
+    ignoreFailure(async () => {
       const player = loadPlayer(name);
       // Playback in the default mode would interrupt music.
       await audioSession.waitUntilConfigured();

@@ -13,7 +13,7 @@ const queryStatus = async (queryPermission) => {
 
 export const arePermissionsGranted = ({ microphone, speech }) => microphone === 'granted' && speech === 'granted';
 
-export const createSpeechPermissions = (speechModule) => {
+export const createSpeechPermissions = ({ speechModule, platform }) => {
   const getPermissions = async () => {
     const [microphone, speech] = await Promise.all([
       queryStatus(() => speechModule.getMicrophonePermissionsAsync()),
@@ -24,10 +24,10 @@ export const createSpeechPermissions = (speechModule) => {
 
   const requestPermissions = async () => {
     // On Android a request pauses the activity even when it shows no prompt, so the combined state is checked first.
-    // `canAskAgain` is false once the system would no longer prompt.
+    // Android's `canAskAgain` is a stored flag, which stays false after the user selects "Ask every time" in system settings.
     try {
       const { granted, canAskAgain } = await withTimeout(speechModule.getPermissionsAsync(), QUERY_TIMEOUT_MS);
-      if (!granted && canAskAgain) await speechModule.requestPermissionsAsync();
+      if (!granted && (canAskAgain || platform.os === 'android')) await speechModule.requestPermissionsAsync();
     } catch {
       // A failed request leaves the permissions unchanged, which the query below reports.
     }
