@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { COLORS } from './src/config/theme';
+import { DeviceContext } from './src/context/DeviceContext';
+import LanguageProvider from './src/context/LanguageProvider';
+import StoreProvider from './src/context/StoreProvider';
+import useAppFonts from './src/hooks/useAppFonts';
+import RootNavigator from './src/navigation/RootNavigator';
+import CrashScreen from './src/screens/CrashScreen';
+
+const App = ({ device }) => {
+  const areFontsSettled = useAppFonts();
+
+  return (
+    <DeviceContext value={device}>
+      <GestureHandlerRootView style={styles.root}>
+        <StatusBar style="light" />
+        <SafeAreaProvider>
+          <LanguageProvider>
+            <StoreProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={device.screen.hideSplash}>
+                {areFontsSettled && <RootNavigator />}
+              </ErrorBoundary>
+            </StoreProvider>
+          </LanguageProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DeviceContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: COLORS.background },
+});
+
+export default App;

@@ -1,0 +1,41 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { COLORS, SIZES } from '../config/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const VARIANTS = {
+  primary: { backgroundColor: COLORS.accent, color: COLORS.background, flexGrow: 4 },
+  secondary: { backgroundColor: COLORS.border, color: COLORS.text, flexGrow: 1 },
+  danger: { backgroundColor: COLORS.dangerSurface, color: COLORS.danger, flexGrow: 1 },
+};
+
+/** Belongs in a ButtonRow, where a primary button takes most of the spare width. */
+const Button = ({ label, icon, variant = 'primary', isBusy = false, ...touchableProps }) => {
+  const { color, ...variantStyle } = VARIANTS[variant];
+
+  return (
+    <Touchable label={label} aria-busy={isBusy} style={[styles.button, variantStyle]} {...touchableProps}>
+      {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
+      <AppText variant={variant === 'primary' ? 'button' : 'label'} color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: SIZES.buttonHeight,
+    paddingHorizontal: SIZES.cardPadding,
+    borderRadius: SIZES.buttonHeight / 2,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});
+
+export default Button;

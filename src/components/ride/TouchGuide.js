@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { COLORS } from '../../config/theme';
+import AppText from '../AppText';
+import LightPreview from '../light/LightPreview';
+
+const ZONES = ['left', 'hazard', 'right'];
+
+/** Teaches the gestures of the Rear Display: each caption stands under the third that it describes. */
+const TouchGuide = ({ isTouchLocked }) => {
+  const { t } = useTranslation();
+
+  return (
+    <LightPreview mode="left" moving maxWidth={220}>
+      {!isTouchLocked && (
+        <View style={styles.zones}>
+          {ZONES.map((zone) => (
+            <View key={zone} accessible style={styles.zone}>
+              <AppText variant="smallLabel" color={COLORS.accent} style={styles.centered}>
+                {t(`signal_${zone}`)}
+              </AppText>
+              <AppText variant="detail" style={styles.centered}>
+                {t(`guide_hold_${zone}`)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      <AppText variant="detail" style={styles.centered}>
+        {t(isTouchLocked ? 'guide_stop' : 'guide_cancel_and_stop')}
+      </AppText>
+    </LightPreview>
+  );
+};
+
+const styles = StyleSheet.create({
+  zones: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignSelf: 'stretch',
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: COLORS.border,
+  },
+  zone: { flexBasis: 88, flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
+
+export default TouchGuide;

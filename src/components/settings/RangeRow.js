@@ -1,0 +1,39 @@
+import Slider from '@react-native-community/slider';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { COLORS, SIZES } from '../../config/theme';
+import AppText from '../AppText';
+import Row from '../Row';
+
+const RangeRow = ({ field: { min, max, step, fractionDigits, valueKey }, rowProps, value, onChange }) => {
+  const { t } = useTranslation();
+  const valueText = t(valueKey, { value: value.toFixed(fractionDigits) });
+
+  return (
+    <Row {...rowProps} accessory={<AppText variant="label">{valueText}</AppText>}>
+      <Slider
+        role="slider"
+        aria-label={rowProps.title}
+        aria-valuetext={valueText}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        value={value}
+        // The native slider reports single-precision values such as 1.2000000477.
+        onValueChange={(sliderValue) => onChange(Number(sliderValue.toFixed(fractionDigits)))}
+        tapToSeek
+        minimumTrackTintColor={COLORS.accent}
+        maximumTrackTintColor={COLORS.control}
+        thumbTintColor={COLORS.text}
+        thumbSize={26}
+        style={styles.slider}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  slider: { height: SIZES.touchTarget, marginVertical: -6 },
+});
+
+export default RangeRow;

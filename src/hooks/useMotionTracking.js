@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { useDevice } from '../context/DeviceContext';
+import { createWatchdog } from '../helpers/createWatchdog';
+import { createMotionTracker } from '../motion/createMotionTracker';
+import { createMotionDispatcher } from '../store/createMotionDispatcher';
+import { updateMotion } from '../store/motionSlice';
+import { selectIsRideActive } from '../store/rideSlice';
+
+const SAMPLE_TIMEOUT_MS = 1000;
+
+/** Runs the sensors while the ride is active. `onSample(timeMs, trackerState)` is optional and must be stable. */
+const useMotionTracking = ({ autoDirection, onSample }) => {
+  const { sensors } = useDevice();
+  const store = useStore();
+  const isActive = useSelector(selectIsRideActive);
+
+  useEffect(() => {
+    const { ride, settings } = store.getState();
+    if (!isActive || !ride.hasAccelerometer) return undefined;
+
+    // Without the permission the accelerometer still runs, to keep the arrows upright.
+    const isGranted = ride.permissionsGranted.motion;
+    const features = {
+      forward: isGranted,
+      brake: isGranted && settings.brakeEnabled,
+      autoDirection: isGranted && autoDirection,
+      autoCancel: isGranted && settings.autoCancelEnabled,
+    };
+    const tracker = createMotionTracker({ profile: ride.profile, autoSensitivity: settings.autoSensitivity });
+    const dispatchSample = createMotionDispatcher({ store, tracker, features });
+    const watchdog = createWatchdog(SAMPLE_TIMEOUT_MS, () =>
+      store.dispatch(updateMotion({ moving: false, braking: false, isStalled: true }))
+    );
+
+    const stopWatching = sensors.watchMotion({
+      usesGyroscope: isGranted && ride.hasGyroscope,
+      usesPedometer: isGranted && ride.hasPedometer,
+      onStepCount: (stepCount) => tracker.addStepCount(stepCount),
+      onSample: (sample) => {
+        // A sample can arrive between the pause action and this effect's cleanup.
+        if (!selectIsRideActive(store.getState())) return;
+        watchdog.reset();
+        const trackerState = dispatchSample(sample);
+        onSample?.(sample.timeMs, trackerState);
+      },
+    });
+
+    return () => {
+      stopWatching();
+      watchdog.stop();
+    };
+  }, [autoDirection, isActive, onSample, sensors, store]);
+};
+
+export default useMotionTracking;

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useDevice } from '../context/DeviceContext';
+import { getMountCorrection } from '../helpers/displayRotation';
+import { selectMotion } from '../store/motionSlice';
+import { selectSettings } from '../store/settingsSlice';
+
+// The tracker reports a new upEdge 1 s after the phone turns, so the old one is ignored for that long after the system has rotated.
+const LAYOUT_SETTLE_MS = 1000;
+
+/** Returns `{ rotationDeg, noticeKey }` for a screen of the measured `size`. */
+const useMountCorrection = (size) => {
+  const { screen } = useDevice();
+  const { orientation } = useSelector(selectSettings);
+  const upEdge = useSelector((state) => selectMotion(state).upEdge);
+  const isFlat = useSelector((state) => selectMotion(state).isFlat);
+  const [isInverted, setIsInverted] = useState(false);
+
+  const portraitLayout = isInverted ? 'inverted-portrait' : 'portrait';
+  const layout = size.width > size.height ? 'landscape' : portraitLayout;
+  const [settledLayout, setSettledLayout] = useState(layout);
+
+  useEffect(() => screen.watchInvertedLayout(setIsInverted), [screen]);
+
+  useEffect(() => {
+    if (layout === settledLayout) return undefined;
+    const timer = setTimeout(() => setSettledLayout(layout), LAYOUT_SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [layout, settledLayout]);
+
+  return getMountCorrection({ layout, orientation, upEdge: layout === settledLayout ? upEdge : null, isFlat });
+};
+
+export default useMountCorrection;
