@@ -1,6 +1,6 @@
-import { DEG_PER_RAD } from '../../src/motion/vector.js';
+import { DEG_PER_RAD, GRAVITY_MPS2 } from '../../src/motion/vector.js';
 import { createNoise, getHeadingDeg, getPulse } from './curves.js';
-import { GRAVITY_MPS2, simulateSensors } from './simulateSensors.js';
+import { simulateSensors } from './simulateSensors.js';
 
 const SPEED_MPS = 5;
 const BRAKE_EDGE_MS = 100;

@@ -1,6 +1,5 @@
-import { addScaledVector, DEG_PER_RAD, rotateVector, ZERO_VECTOR } from '../../src/motion/vector.js';
+import { addScaledVector, DEG_PER_RAD, GRAVITY_MPS2, rotateVector, ZERO_VECTOR } from '../../src/motion/vector.js';
 
-export const GRAVITY_MPS2 = 9.81;
 const DERIVATIVE_STEP_MS = 1;
 const X_AXIS = { x: 1, y: 0, z: 0 };
 const Y_AXIS = { x: 0, y: 1, z: 0 };

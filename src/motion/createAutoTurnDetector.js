@@ -14,12 +14,10 @@ export function createAutoTurnDetector(autoSensitivity) {
 
   function update({ nowMs, headingDeg, isHeadingValid, canConfirmTurn }) {
     if (nowMs - startMs >= SIGNAL_DURATION_MS) direction = null;
-    if (!isHeadingValid || nowMs - startMs < SIGNAL_DURATION_MS + COOL_DOWN_MS) {
-      history.clear();
-      return direction;
-    }
     const { left, right } = history.addHeading(nowMs, headingDeg);
-    if (canConfirmTurn && Math.max(left, right) >= turnAngleDeg) {
+    if (!isHeadingValid || nowMs - startMs < SIGNAL_DURATION_MS + COOL_DOWN_MS) {
+      history.restart();
+    } else if (canConfirmTurn && Math.max(left, right) >= turnAngleDeg) {
       direction = left > right ? 'left' : 'right';
       startMs = nowMs;
     }
@@ -29,7 +27,7 @@ export function createAutoTurnDetector(autoSensitivity) {
   /** Ends the reported turn and discards the heading history. A cool-down continues. */
   function cancel() {
     direction = null;
-    history.clear();
+    history.restart();
   }
 
   return { update, cancel };

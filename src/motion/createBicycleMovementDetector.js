@@ -1,9 +1,8 @@
 import { chainSmoothers, createConditionTimer, createVectorSmoother } from './filters.js';
 import { getLength } from './vector.js';
 
-const ACCELERATION_STAGE_MS = 200;
+const ACCELERATION_STAGE_MS = 300;
 const MIN_ACCELERATION_MPS2 = 0.15;
-const MIN_VIBRATION_MPS2 = 0.35;
 const START_DELAY_MS = 2000;
 const STOP_DELAY_MS = 4000;
 // Once moving, a jolt shorter than this does not restart STOP_DELAY_MS.
@@ -16,9 +15,9 @@ export function createBicycleMovementDetector() {
   const measureIdleDuration = createConditionTimer();
   let moving = false;
 
-  function update({ deltaMs, linearAcceleration, vibrationMps2 }) {
+  function update({ deltaMs, linearAcceleration, isVibrating }) {
     const accelerationMps2 = getLength(smoothAcceleration(linearAcceleration, deltaMs));
-    const isActive = accelerationMps2 > MIN_ACCELERATION_MPS2 || vibrationMps2 > MIN_VIBRATION_MPS2;
+    const isActive = accelerationMps2 > MIN_ACCELERATION_MPS2 || isVibrating;
     const activeMs = measureActiveDuration(isActive, deltaMs);
     if (measureIdleDuration(activeMs < MIN_ACTIVITY_MS, deltaMs) >= STOP_DELAY_MS) moving = false;
     if (activeMs >= START_DELAY_MS) moving = true;

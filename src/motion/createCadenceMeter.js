@@ -40,5 +40,10 @@ export function createCadenceMeter() {
     };
   }
 
-  return { addStep, measureCadence };
+  /** Forgets the cadence that a drop is measured from. */
+  function clearReferences() {
+    references = [];
+  }
+
+  return { addStep, measureCadence, clearReferences };
 }

@@ -3,10 +3,9 @@ import { createStepDetector } from './createStepDetector.js';
 import { createSmoother } from './filters.js';
 
 const STOP_DELAY_MS = 4000;
-const MIN_BODY_VIBRATION_MPS2 = 0.35;
 const TYPICAL_VIBRATION_SMOOTHING_MS = 3000;
 // An overdue step is a stop only if the vibration has fallen too; otherwise the step merely went undetected.
-const FADED_VIBRATION_RATIO = 0.65;
+const FADED_VIBRATION_RATIO = 0.6;
 
 /** A person is moving from a step until 4 s after the last one. */
 export function createGaitMovementDetector() {
@@ -17,13 +16,15 @@ export function createGaitMovementDetector() {
   let stepCount = null;
   let isActive = false;
 
-  function update({ nowMs, deltaMs, verticalMps2, vibrationMps2 }) {
+  function update({ nowMs, deltaMs, verticalMps2, vibrationMps2, isVibrating, mount }) {
     if (stepAgeMs !== null) stepAgeMs += deltaMs;
     if (stepDetector.detectStep(verticalMps2, deltaMs)) {
       stepAgeMs = 0;
       cadenceMeter.addStep(nowMs);
     }
-    isActive = vibrationMps2 > MIN_BODY_VIBRATION_MPS2;
+    // A shaken phone produces steps, and their end is no stop.
+    if (!mount.isStable) cadenceMeter.clearReferences();
+    isActive = isVibrating;
     const hasGaitFaded = vibrationMps2 < FADED_VIBRATION_RATIO * smoothVibration(vibrationMps2, deltaMs);
     const { cadenceSpm, isCadenceDropping } = cadenceMeter.measureCadence(nowMs, hasGaitFaded);
     return { moving: stepAgeMs !== null && stepAgeMs < STOP_DELAY_MS, isActive, isCadenceDropping, cadenceSpm, stepAgeMs };

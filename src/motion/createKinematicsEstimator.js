@@ -5,22 +5,23 @@ import { createVibrationMeter } from './createVibrationMeter.js';
 import { getCrossProduct, getDotProduct, normalizeVector, subtractVectors, ZERO_VECTOR } from './vector.js';
 
 /** Converts samples in device axes to quantities that do not depend on how the phone is mounted. */
-export function createKinematicsEstimator() {
+export function createKinematicsEstimator(parameters) {
   const vibrationMeter = createVibrationMeter();
   const biasEstimator = createGyroscopeBiasEstimator();
-  const gravityEstimator = createGravityEstimator();
-  const mountDetector = createMountDetector();
+  const gravityEstimator = createGravityEstimator(parameters.gravityMemoryMs);
+  const mountDetector = createMountDetector(parameters);
   let lateralAxis = ZERO_VECTOR;
 
-  function update(sample, isBraking) {
+  function update(sample) {
     const { acceleration, nowMs, deltaMs } = sample;
-    const { apparentGravity, vibrationMps2, isAtRest } = vibrationMeter.update(sample);
-    const rotationRate = sample.rotationRate ? biasEstimator.removeBias(sample, isAtRest) : ZERO_VECTOR;
-    const { gravity, up, yawRateDps } = gravityEstimator.update(
-      { acceleration, rotationRate, deltaMs },
-      { lateralAxis, isAtRest, isBraking }
-    );
-    const mount = mountDetector.update(deltaMs, gravity, apparentGravity);
+    const { apparentGravity, vibrationMps2, isVibrating, isAtRest } = vibrationMeter.update(sample);
+    const hasGyroscope = sample.rotationRate !== null;
+    const rotationRate = hasGyroscope ? biasEstimator.removeBias(sample.rotationRate) : ZERO_VECTOR;
+    const attitude = gravityEstimator.update({ acceleration, rotationRate, deltaMs }, lateralAxis, isAtRest);
+    if (hasGyroscope) biasEstimator.update(sample, attitude, isAtRest);
+
+    const { gravity, up, yawRateDps } = attitude;
+    const mount = mountDetector.update({ deltaMs, gravity, apparentGravity, rotationRate, yawRateDps, hasGyroscope });
     if (mount.isHandled) gravityEstimator.restart(apparentGravity);
     lateralAxis = mount.lateralAxis;
 
@@ -37,6 +38,7 @@ export function createKinematicsEstimator() {
       decelerationMps2: -getDotProduct(linearAcceleration, forwardAxis),
       verticalMps2: getDotProduct(linearAcceleration, up),
       vibrationMps2,
+      isVibrating,
       yawRateDps,
     };
   }

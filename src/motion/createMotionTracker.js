@@ -1,25 +1,18 @@
 import { createAutoTurnDetector } from './createAutoTurnDetector.js';
-import { createBicycleMovementDetector } from './createBicycleMovementDetector.js';
 import { createBrakeLatch } from './createBrakeLatch.js';
 import { createDecelerationDetector } from './createDecelerationDetector.js';
-import { createGaitMovementDetector } from './createGaitMovementDetector.js';
+import { createHeadingEstimator } from './createHeadingEstimator.js';
 import { createKinematicsEstimator } from './createKinematicsEstimator.js';
 import { createOrientationDetector } from './createOrientationDetector.js';
 import { createSampleClock } from './createSampleClock.js';
 import { createSpeedEstimator } from './createSpeedEstimator.js';
 import { createTurnCompletionDetector } from './createTurnCompletionDetector.js';
-import { createMovingAverage } from './filters.js';
+import { PROFILES } from './profiles.js';
 import { getLength, isFiniteVector } from './vector.js';
 
 // Beyond the range of any phone's sensors.
 const MAX_ACCELERATION_MPS2 = 600;
 const MAX_ROTATION_RATE_RADPS = 100;
-
-// On foot the trunk twists with every stride, so the heading is averaged for longer and settles less.
-const PROFILES = {
-  bicycle: { createMovementDetector: createBicycleMovementDetector, headingWindowMs: 500, settledRangeDeg: 10 },
-  running: { createMovementDetector: createGaitMovementDetector, headingWindowMs: 800, settledRangeDeg: 15 },
-};
 
 const IDLE_STATE = {
   moving: false,
@@ -35,12 +28,12 @@ const isInRange = (vector, maxLength) => isFiniteVector(vector) && getLength(vec
 
 // These detectors assume an uninterrupted stream, and are replaced after a gap.
 const createStreamDetectors = (profile) => ({
-  kinematics: createKinematicsEstimator(),
+  kinematics: createKinematicsEstimator(PROFILES[profile]),
   movement: PROFILES[profile].createMovementDetector(),
-  deceleration: createDecelerationDetector(),
+  deceleration: createDecelerationDetector(PROFILES[profile].speedLossPerNoisePower),
   brakeLatch: createBrakeLatch(),
   speed: createSpeedEstimator(profile),
-  smoothYawRate: createMovingAverage(PROFILES[profile].headingWindowMs),
+  heading: createHeadingEstimator(PROFILES[profile].headingWindowMs),
 });
 
 /**
@@ -58,22 +51,23 @@ export function createMotionTracker({ profile, autoSensitivity }) {
   let state = INITIAL_STATE;
   let nowMs = 0;
 
-  function detectBraking({ decelerationMps2, deltaMs }, { moving, isCadenceDropping }, isMounted) {
-    const { isHard, hasEnded } = detectors.deceleration.update(decelerationMps2, deltaMs);
-    const isTriggered = moving && (isHard || isCadenceDropping);
+  function detectBraking(kinematics, { moving, isCadenceDropping }, isMounted) {
+    const { isHard, hasEnded } = detectors.deceleration.update(kinematics);
+    const isTriggered = moving && ((isHard && !kinematics.mount.isRotating) || isCadenceDropping);
     return detectors.brakeLatch.update(nowMs, { isTriggered, isSustained: moving && !hasEnded, isMounted });
   }
 
-  function detectTurns({ yawRateDps, deltaMs, mount }, { moving, isActive }, isMounted) {
-    const headingDeg = state.headingDeg + (detectors.smoothYawRate(yawRateDps, deltaMs) * deltaMs) / 1000;
+  function detectTurns(kinematics, { moving, isActive }, isMounted) {
+    const { headingDeg, isReliable } = detectors.heading.update(kinematics);
     // `isActive` precedes `moving`, which keeps the first part of a turn from a standing start.
-    const heading = { nowMs, headingDeg, isHeadingValid: isMounted && (moving || isActive), canConfirmTurn: moving && !mount.isTilting };
-    if (!isMounted || completionDetector.isWatching()) autoTurnDetector.cancel();
+    const isHeadingValid = isMounted && isReliable && (moving || isActive);
+    const heading = { nowMs, headingDeg, isHeadingValid, canConfirmTurn: moving && !kinematics.mount.isRotating };
+    if (!isMounted || completionDetector.isTurnSignalled(nowMs)) autoTurnDetector.cancel();
     return { headingDeg, autoTurn: autoTurnDetector.update(heading), completedTurn: completionDetector.update(heading) };
   }
 
   function computeState(timeMs, sample) {
-    const kinematics = detectors.kinematics.update(sample, state.braking);
+    const kinematics = detectors.kinematics.update(sample);
     const { upEdge, isFlat, isFlatNow, tiltDeg } = orientationDetector.update(
       sample.deltaMs,
       kinematics.gravity,

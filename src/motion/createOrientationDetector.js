@@ -4,8 +4,8 @@ import { DEG_PER_RAD, getAngleDeg } from './vector.js';
 const DEBOUNCE_MS = 1000;
 // An edge takes over 15° past the diagonal, so a phone mounted near the diagonal does not alternate.
 const EDGE_SWITCH_ANGLE_DEG = 30;
-const FLAT_ENTER_TILT_DEG = 68;
-const FLAT_EXIT_TILT_DEG = 60;
+const FLAT_ENTER_TILT_DEG = 72;
+const FLAT_EXIT_TILT_DEG = 65;
 const EDGE_AXES = {
   top: { x: 0, y: 1, z: 0 },
   bottom: { x: 0, y: -1, z: 0 },

@@ -1,11 +1,11 @@
 import { chainSmoothers, createSmoother } from './filters.js';
 
-const BOUNCE_STAGE_MS = 60;
+const BOUNCE_STAGE_MS = 50;
 const BASELINE_SMOOTHING_MS = 600;
 const POWER_SMOOTHING_MS = 1000;
 const MIN_PEAK_MPS2 = 0.3;
 // Relative to the recent RMS, so that the echo of a hard foot strike is not a second step.
-const MIN_PEAK_RATIO = 0.4;
+const MIN_PEAK_RATIO = 0.3;
 // 260 steps a minute, faster than a sprint.
 const MIN_STEP_INTERVAL_MS = 230;
 

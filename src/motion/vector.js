@@ -1,4 +1,5 @@
 export const DEG_PER_RAD = 180 / Math.PI;
+export const GRAVITY_MPS2 = 9.81;
 export const ZERO_VECTOR = Object.freeze({ x: 0, y: 0, z: 0 });
 export const SCREEN_NORMAL = Object.freeze({ x: 0, y: 0, z: 1 });
 
