@@ -14,12 +14,21 @@ export const startPreview = async () => {
   await once(server, 'listening');
   const browser = await launchChromium();
 
-  /** Opens the app on a new touch screen with its own storage. `settings` are stored before the first load. */
-  const openApp = async ({ viewport, insets = NO_INSETS, settings, platform = 'ios', language = 'en', panel = 'off', ...pageOptions }) => {
-    const page = await browser.newPage({ viewport, hasTouch: true, ...pageOptions });
+  /** Opens the app on a new touch screen with its own storage. Before the first load it stores `settings` and awaits `preparePage(page)`. */
+  const openApp = async ({
+    insets = NO_INSETS,
+    settings,
+    platform = 'ios',
+    language = 'en',
+    panel = 'off',
+    preparePage,
+    ...pageOptions
+  }) => {
+    const page = await browser.newPage({ hasTouch: true, ...pageOptions });
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     if (settings) await page.addInitScript((json) => (localStorage.settings ??= json), JSON.stringify(settings));
+    await preparePage?.(page);
     await page.goto(`http://127.0.0.1:${server.address().port}/?${new URLSearchParams({ platform, language, panel })}`);
     await page.getByRole('heading').first().waitFor();
     return { page, devTools };

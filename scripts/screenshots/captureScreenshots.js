@@ -1,6 +1,6 @@
 // Writes screenshots/<size>-<language>/<state>.png. An optional argument is a regular expression that selects among those paths.
+import { createDriver } from '../browser/createDriver.js';
 import { startPreview } from '../browser/startPreview.js';
-import { createDriver } from './createDriver.js';
 import { DISPLAY_STATES } from './displayStates.js';
 import { SCREEN_STATES } from './screenStates.js';
 

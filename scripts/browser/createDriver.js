@@ -6,10 +6,19 @@ const HOLD_X_FRACTIONS = { left: 0.15, hazard: 0.5, right: 0.85 };
 export const createDriver = (page, language) => {
   const texts = JSON.parse(readFileSync(`src/i18n/${language}.json`, 'utf8'));
   const findText = (key) => page.getByText(texts[key].split('{{')[0]).last();
-  const pressButton = (key) => page.getByRole('button', { name: texts[key], exact: true }).last().click();
+  const findButton = (key) => page.getByRole('button', { name: texts[key], exact: true }).last();
+  const pressButton = (key) => findButton(key).click();
+
+  const getThirdPoint = (mode) => {
+    const { width, height } = page.viewportSize();
+    return { x: width * HOLD_X_FRACTIONS[mode], y: height / 2 };
+  };
 
   return {
     page,
+    findButton,
+    findText,
+    getThirdPoint,
     pressButton,
     openTab: (key) => page.getByRole('tab', { name: texts[key] }).click(),
     pressSwitch: (key) => page.getByRole('switch', { name: texts[key], exact: true }).last().click(),
@@ -23,8 +32,8 @@ export const createDriver = (page, language) => {
       await page.getByTestId('rear-display').waitFor();
     },
     holdThird: async (mode) => {
-      const { width, height } = page.viewportSize();
-      await page.mouse.move(width * HOLD_X_FRACTIONS[mode], height / 2);
+      const { x, y } = getThirdPoint(mode);
+      await page.mouse.move(x, y);
       await page.mouse.down();
       await page.getByTestId('flash-layer').waitFor({ state: 'attached' });
       await page.mouse.up();
