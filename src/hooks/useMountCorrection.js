@@ -5,8 +5,8 @@ import { getMountCorrection } from '../helpers/displayRotation';
 import { selectMotion } from '../store/motionSlice';
 import { selectSettings } from '../store/settingsSlice';
 
-// The tracker reports a new upEdge 1 s after the phone turns, so the old one is ignored for that long after the system has rotated.
-const LAYOUT_SETTLE_MS = 1000;
+// The system rotates its layout before the tracker has confirmed the new upEdge, so the old one is ignored for this long.
+const LAYOUT_SETTLE_MS = 3000;
 
 /** Returns `{ rotationDeg, noticeKey }` for a screen of the measured `size`. */
 const useMountCorrection = (size) => {
