@@ -56,7 +56,7 @@ const Screen = ({ notices, pinnedNotice, preview, footer, children, ...headerPro
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', justifyContent: 'center', gap: SIZES.screenMargin, backgroundColor: COLORS.background },
   column: { flex: 1, maxWidth: SIZES.columnMaxWidth },
-  content: { gap: SIZES.gap, paddingVertical: SIZES.gap },
+  content: { gap: SIZES.gap, paddingTop: 8, paddingBottom: 4 },
   pinned: { paddingTop: 8, paddingBottom: SIZES.gap },
 });
 

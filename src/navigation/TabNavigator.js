@@ -19,7 +19,7 @@ const TABS = [
 ];
 
 // The default heights clip Thai marks in portrait, and are below the minimum touch target in landscape.
-const TAB_BAR_HEIGHT_PT = { portrait: 60, landscape: 49 };
+const TAB_BAR_HEIGHT_PT = { portrait: 56, landscape: 49 };
 
 // The default button has no pressed state on iOS.
 const renderTabButton = ({ children, style, onPress, 'aria-label': label, 'aria-selected': isSelected }) => (

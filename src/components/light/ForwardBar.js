@@ -4,7 +4,7 @@ import Animated, { cancelAnimation, useAnimatedStyle, useSharedValue, withRepeat
 import { LIGHT_COLORS } from '../../config/theme';
 
 const PULSE_HALF_PERIOD_MS = 650;
-const PULSE_MIN_OPACITY = 0.5;
+const PULSE_MIN_OPACITY = 0.6;
 
 const ForwardBar = ({ width, isPulsing }) => {
   const opacity = useSharedValue(1);

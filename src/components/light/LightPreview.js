@@ -20,7 +20,7 @@ const LightPreview = ({ maxWidth = 320, children, ...lightProps }) => {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    gap: 6,
+    gap: 4,
     padding: SIZES.gap,
     borderWidth: 1,
     borderColor: COLORS.border,

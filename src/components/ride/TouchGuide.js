@@ -11,18 +11,13 @@ const TouchGuide = ({ isTouchLocked }) => {
   const { t } = useTranslation();
 
   return (
-    <LightPreview mode="left" moving maxWidth={220}>
+    <LightPreview mode="left" moving maxWidth={216}>
       {!isTouchLocked && (
         <View style={styles.zones}>
           {ZONES.map((zone) => (
-            <View key={zone} accessible style={styles.zone}>
-              <AppText variant="smallLabel" color={COLORS.accent} style={styles.centered}>
-                {t(`signal_${zone}`)}
-              </AppText>
-              <AppText variant="detail" style={styles.centered}>
-                {t(`guide_hold_${zone}`)}
-              </AppText>
-            </View>
+            <AppText key={zone} variant="detail" color={COLORS.text} style={[styles.zone, styles.centered]}>
+              {t(`guide_hold_${zone}`)}
+            </AppText>
           ))}
         </View>
       )}
@@ -38,11 +33,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     alignSelf: 'stretch',
-    paddingBottom: 6,
+    paddingBottom: 4,
     borderBottomWidth: 1,
     borderBottomColor: COLORS.border,
   },
-  zone: { flexBasis: 88, flexShrink: 1 },
+  zone: { flexBasis: 92, flexShrink: 1 },
   centered: { textAlign: 'center' },
 });
 
