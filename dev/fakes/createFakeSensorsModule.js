@@ -91,10 +91,9 @@ export const createFakeSensorsModule = ({ platform, wrapPrompt }) => {
   };
 
   const controls = {
-    /** `scenarioOrId` is a key of SCENARIOS or an object with `getSample`. */
-    playScenario: (scenarioOrId) => {
-      scenario = SCENARIOS[scenarioOrId] ?? scenarioOrId;
-      scenarioStartMs = Date.now();
+    playScenario: (scenarioId, offsetMs = 0) => {
+      scenario = SCENARIOS[scenarioId];
+      scenarioStartMs = Date.now() - offsetMs;
     },
     setAvailability: (availability) => Object.assign(state.availability, availability),
     setSideways: (isSideways) => Object.assign(state, { isSideways }),

@@ -57,6 +57,7 @@ const createFakeLanguages = ({ os, version }) => {
   const androidTriggerOfflineModelDownload = async ({ locale }) => {
     if (version < 33) throw Object.assign(new Error(`No model download on version=${version}.`), { code: 'not_supported' });
     if (downloadResult === 'failure') throw Object.assign(new Error(`The download of locale=${locale} failed.`), { code: 'error_2' });
+    if (downloadResult === 'stall') return new Promise(() => {});
     if (downloadResult === 'success') installedLanguages = [...new Set([...installedLanguages, locale])];
     if (version === 33) return { status: 'opened_dialog', message: '' };
     return { status: `download_${downloadResult}`, message: '' };

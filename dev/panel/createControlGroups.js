@@ -40,7 +40,7 @@ export const createControlGroups = ({ appState, audio, battery, rotatePhone, sen
     'English only': () => speech.setInstalledLanguages(['en-US']),
     None: () => speech.setInstalledLanguages([]),
   },
-  'Language download (Android)': createActions(['success', 'scheduled', 'failure'], speech.setDownloadResult),
+  'Language download (Android)': createActions(['success', 'scheduled', 'stall', 'failure'], speech.setDownloadResult),
   'Recognizer event': { end: speech.emitEnd, ...createActions(['no-speech', 'audio-capture', 'not-allowed'], speech.emitError) },
   'Battery percent (polled every 30 s)': createActions([82, 20, 15, 10, null], battery.setPercent),
   Charger: { Connect: () => battery.setCharging(true), Disconnect: () => battery.setCharging(false) },
