@@ -12,9 +12,9 @@ import {
   subtractVectors,
 } from './vector.js';
 
+// At rest the accelerometer reads nothing but gravity.
 const REST_MEMORY_MS = 500;
 const RESTART_MEMORY_MS = 300;
-const MIN_DRIFT_MEMORY_MS = 1000;
 const YAW_SMOOTHING_MS = 300;
 // At this yaw rate the accelerometer's sideways reading has half its weight.
 const TURN_YAW_RATE_DPS = 6;
@@ -49,11 +49,8 @@ export function createGravityEstimator(maxMemoryMs) {
     // The weight must not depend on the error: clipping lopsided vibration would shift its mean.
     const weight = getSmoothingWeight(deltaMs, isAtRest ? Math.min(memoryMs, REST_MEMORY_MS) : memoryMs);
     gravity = addScaledVector(gravity, error, weight);
-
-    // The first corrections remove the error of the initial estimate, which is not drift.
-    const driftWeight = memoryMs < MIN_DRIFT_MEMORY_MS ? 0 : weight;
     memoryMs = Math.min(maxMemoryMs, memoryMs + deltaMs);
-    return { gravity, up, yawRateDps, driftRate: scaleVector(getCrossProduct(up, error), (driftWeight * 1000) / deltaMs / GRAVITY_MPS2) };
+    return { gravity, up, yawRateDps, driftRate: scaleVector(getCrossProduct(up, error), (weight * 1000) / deltaMs / GRAVITY_MPS2) };
   }
 
   /** Replaces the estimate after the phone has been handled. */

@@ -1,6 +1,7 @@
 import { createGravityEstimator } from './createGravityEstimator.js';
 import { createGyroscopeBiasEstimator } from './createGyroscopeBiasEstimator.js';
 import { createMountDetector } from './createMountDetector.js';
+import { createRotationMeter } from './createRotationMeter.js';
 import { createVibrationMeter } from './createVibrationMeter.js';
 import { getCrossProduct, getDotProduct, normalizeVector, subtractVectors, ZERO_VECTOR } from './vector.js';
 
@@ -9,7 +10,8 @@ export function createKinematicsEstimator(parameters) {
   const vibrationMeter = createVibrationMeter();
   const biasEstimator = createGyroscopeBiasEstimator();
   const gravityEstimator = createGravityEstimator(parameters.gravityMemoryMs);
-  const mountDetector = createMountDetector(parameters);
+  const rotationMeter = createRotationMeter(parameters);
+  const mountDetector = createMountDetector();
   let lateralAxis = ZERO_VECTOR;
 
   function update(sample) {
@@ -18,11 +20,12 @@ export function createKinematicsEstimator(parameters) {
     const hasGyroscope = sample.rotationRate !== null;
     const rotationRate = hasGyroscope ? biasEstimator.removeBias(sample.rotationRate) : ZERO_VECTOR;
     const attitude = gravityEstimator.update({ acceleration, rotationRate, deltaMs }, lateralAxis, isAtRest);
-    if (hasGyroscope) biasEstimator.update(sample, attitude, isAtRest);
 
     const { gravity, up, yawRateDps } = attitude;
-    const mount = mountDetector.update({ deltaMs, gravity, apparentGravity, rotationRate, yawRateDps, hasGyroscope });
+    const { isSpinning, isPitching } = rotationMeter.update(rotationRate, attitude, lateralAxis, deltaMs);
+    const mount = mountDetector.update({ gravity, apparentGravity, isSpinning, hasGyroscope }, deltaMs);
     if (mount.isHandled) gravityEstimator.restart(apparentGravity);
+    if (hasGyroscope) biasEstimator.update(sample, attitude, isAtRest, mount);
     lateralAxis = mount.lateralAxis;
 
     // Horizontal and perpendicular to the lateral axis, so the cornering force of a leaning turn has no part in it.
@@ -34,6 +37,7 @@ export function createKinematicsEstimator(parameters) {
       gravity,
       apparentGravity,
       mount,
+      isPitching,
       linearAcceleration,
       decelerationMps2: -getDotProduct(linearAcceleration, forwardAxis),
       verticalMps2: getDotProduct(linearAcceleration, up),

@@ -53,26 +53,24 @@ export function createMotionTracker({ profile, autoSensitivity }) {
 
   function detectBraking(kinematics, { moving, isCadenceDropping }, isMounted) {
     const { isHard, hasEnded } = detectors.deceleration.update(kinematics);
-    const isTriggered = moving && ((isHard && !kinematics.mount.isRotating) || isCadenceDropping);
+    const { isPitching, mount } = kinematics;
+    const isTriggered = moving && (isCadenceDropping || (isHard && !isPitching && !mount.isTilted));
     return detectors.brakeLatch.update(nowMs, { isTriggered, isSustained: moving && !hasEnded, isMounted });
   }
 
   function detectTurns(kinematics, { moving, isActive }, isMounted) {
     const { headingDeg, isReliable } = detectors.heading.update(kinematics);
+    const { isPitching, mount } = kinematics;
     // `isActive` precedes `moving`, which keeps the first part of a turn from a standing start.
-    const isHeadingValid = isMounted && isReliable && (moving || isActive);
-    const heading = { nowMs, headingDeg, isHeadingValid, canConfirmTurn: moving && !kinematics.mount.isRotating };
+    const isHeadingValid = isMounted && !mount.isTilted && isReliable && (moving || isActive);
+    const heading = { nowMs, headingDeg, isHeadingValid, canConfirmTurn: moving && !isPitching };
     if (!isMounted || completionDetector.isTurnSignalled(nowMs)) autoTurnDetector.cancel();
     return { headingDeg, autoTurn: autoTurnDetector.update(heading), completedTurn: completionDetector.update(heading) };
   }
 
   function computeState(timeMs, sample) {
     const kinematics = detectors.kinematics.update(sample);
-    const { upEdge, isFlat, isFlatNow, tiltDeg } = orientationDetector.update(
-      sample.deltaMs,
-      kinematics.gravity,
-      kinematics.apparentGravity
-    );
+    const { upEdge, isFlat, isFlatNow, tiltDeg } = orientationDetector.update(kinematics, sample.deltaMs);
     const isMounted = kinematics.mount.isStable && !isFlat && !isFlatNow;
     const movement = detectors.movement.update(kinematics);
     const { headingDeg, autoTurn, completedTurn } = detectTurns(kinematics, movement, isMounted);

@@ -1,6 +1,7 @@
-import { createDebouncer } from './filters.js';
+import { createDebouncer, throttleUpdates } from './filters.js';
 import { DEG_PER_RAD, getAngleDeg } from './vector.js';
 
+const UPDATE_INTERVAL_MS = 40;
 const DEBOUNCE_MS = 1000;
 // An edge takes over 15° past the diagonal, so a phone mounted near the diagonal does not alternate.
 const EDGE_SWITCH_ANGLE_DEG = 30;
@@ -14,7 +15,7 @@ const EDGE_AXES = {
 };
 
 /** The screen's angle from vertical: 0 upright, 90 lying on its face or back. */
-export const getTiltDeg = ({ x, y, z }) => Math.atan2(Math.abs(z), Math.sqrt(x * x + y * y)) * DEG_PER_RAD;
+const getTiltDeg = ({ x, y, z }) => Math.atan2(Math.abs(z), Math.sqrt(x * x + y * y)) * DEG_PER_RAD;
 
 function findHighestEdge({ x, y }) {
   if (Math.abs(y) >= Math.abs(x)) return y >= 0 ? 'top' : 'bottom';
@@ -30,7 +31,7 @@ export function createOrientationDetector() {
   let upEdge = null;
   let isFlat = false;
 
-  function update(deltaMs, gravity, apparentGravity) {
+  function update({ gravity, apparentGravity }, deltaMs) {
     const tiltDeg = getTiltDeg(gravity);
     const isFlatNow = Math.min(tiltDeg, getTiltDeg(apparentGravity)) > (isFlat ? FLAT_EXIT_TILT_DEG : FLAT_ENTER_TILT_DEG);
     const edge = findHighestEdge(gravity);
@@ -40,5 +41,5 @@ export function createOrientationDetector() {
     return { upEdge, isFlat, isFlatNow, tiltDeg };
   }
 
-  return { update };
+  return { update: throttleUpdates(update, UPDATE_INTERVAL_MS) };
 }

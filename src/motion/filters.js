@@ -63,3 +63,17 @@ export function createDebouncer(initialValue, delayMs) {
     return output;
   };
 }
+
+/** Runs `update(input, deltaMs)` at most once per `intervalMs`, with the time since its last run, and returns its latest result. */
+export function throttleUpdates(update, intervalMs) {
+  let pendingMs = 0;
+  let result = null;
+  return (input, deltaMs) => {
+    pendingMs += deltaMs;
+    if (result === null || pendingMs >= intervalMs) {
+      result = update(input, pendingMs);
+      pendingMs = 0;
+    }
+    return result;
+  };
+}

@@ -33,6 +33,12 @@ export const getAngleDeg = (a, b) => Math.atan2(getLength(getCrossProduct(a, b))
 /** Rotates `vector` right-handedly about the unit vector `axis` (Rodrigues' formula), which preserves its length. */
 export function rotateVector(vector, axis, angleRad) {
   const cosine = Math.cos(angleRad);
-  const inPlane = addScaledVector(scaleVector(vector, cosine), getCrossProduct(axis, vector), Math.sin(angleRad));
-  return addScaledVector(inPlane, axis, getDotProduct(axis, vector) * (1 - cosine));
+  const sine = Math.sin(angleRad);
+  const normal = getCrossProduct(axis, vector);
+  const axial = getDotProduct(axis, vector) * (1 - cosine);
+  return {
+    x: vector.x * cosine + normal.x * sine + axis.x * axial,
+    y: vector.y * cosine + normal.y * sine + axis.y * axial,
+    z: vector.z * cosine + normal.z * sine + axis.z * axial,
+  };
 }
