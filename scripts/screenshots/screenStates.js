@@ -73,6 +73,7 @@ export const SCREEN_STATES = {
   'permissions-restricted': createPermissionState('granted', 'restricted'),
   'language-unsupported': createSettingsState('language_unsupported', { platform: 'android12' }),
   'language-missing': createDownloadState('language_download_missing'),
+  'language-downloading': createDownloadState('language_download_downloading', 'stall'),
   'language-pending': createDownloadState('language_download_pending', 'scheduled'),
   'language-failed': createDownloadState('language_download_failed', 'failure'),
   'language-installed': createDownloadState('language_installed', 'success'),

@@ -5,19 +5,20 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const VARIANTS = {
-  primary: { backgroundColor: COLORS.accent, color: COLORS.background, flexGrow: 4 },
-  secondary: { backgroundColor: COLORS.border, color: COLORS.text, flexGrow: 1 },
-  danger: { backgroundColor: COLORS.dangerSurface, color: COLORS.danger, flexGrow: 1 },
+  primary: { backgroundColor: COLORS.accent, color: COLORS.background, flexGrow: 4, textVariant: 'button' },
+  selected: { backgroundColor: COLORS.accentSurface, color: COLORS.accent, flexGrow: 4, textVariant: 'button' },
+  secondary: { backgroundColor: COLORS.border, color: COLORS.text, flexGrow: 1, textVariant: 'label' },
+  danger: { backgroundColor: COLORS.dangerSurface, color: COLORS.danger, flexGrow: 1, textVariant: 'label' },
 };
 
 /** Belongs in a ButtonRow, where a primary button takes most of the spare width. */
 const Button = ({ label, icon, variant = 'primary', isBusy = false, ...touchableProps }) => {
-  const { color, ...variantStyle } = VARIANTS[variant];
+  const { color, textVariant, ...variantStyle } = VARIANTS[variant];
 
   return (
     <Touchable label={label} aria-busy={isBusy} style={[styles.button, variantStyle]} {...touchableProps}>
       {isBusy ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
-      <AppText variant={variant === 'primary' ? 'button' : 'label'} color={color} style={styles.label}>
+      <AppText variant={textVariant} color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

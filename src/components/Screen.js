@@ -20,7 +20,7 @@ const Screen = ({ notices, pinnedNotice, preview, footer, children, ...headerPro
   const hasTwoColumns = Boolean(preview) && size.width > size.height;
 
   const padding = {
-    paddingTop: insets.top,
+    paddingTop: Math.max(insets.top, 8),
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
     paddingLeft: insets.left + SIZES.screenMargin,
     paddingRight: insets.right + SIZES.screenMargin,

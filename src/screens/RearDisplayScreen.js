@@ -44,7 +44,6 @@ const RearDisplayScreen = ({ navigation }) => {
     if (status === 'idle') navigation.goBack();
   }, [navigation, status]);
 
-  const contentSize = rotateSize(size, rotationDeg);
   const isPaused = status === 'paused';
 
   return (
@@ -53,12 +52,7 @@ const RearDisplayScreen = ({ navigation }) => {
         <StatusBar hidden />
         <SignalSurface holdGesture={hold} isPaused={isPaused} onStop={handleStop} />
         <RotatedView size={size} rotationDeg={rotationDeg}>
-          <DisplayContent
-            isLandscape={contentSize.width > contentSize.height}
-            isPaused={isPaused}
-            mountNoticeKey={noticeKey}
-            onStop={handleStop}
-          />
+          <DisplayContent size={rotateSize(size, rotationDeg)} isPaused={isPaused} mountNoticeKey={noticeKey} onStop={handleStop} />
         </RotatedView>
       </View>
     </GestureDetector>

@@ -9,12 +9,14 @@ import StatusStrip from './StatusStrip';
 import StopControl from './StopControl';
 
 const EDGE_MARGIN_PT = 8;
+const PROFILE_NAME_MIN_WIDTH_PT = 375;
 
 const LiveLight = ({ variant }) => <RearLight variant={variant} {...useSelector(selectLightProps)} />;
 
 /** Everything drawn on the Rear Display. Only Stop and Resume take touches; the rest reach the SignalSurface below. */
-const DisplayContent = ({ isLandscape, isPaused, mountNoticeKey, onStop }) => {
+const DisplayContent = ({ size, isPaused, mountNoticeKey, onStop }) => {
   const insets = useSafeAreaInsets();
+  const isLandscape = size.width > size.height;
   const notices = <RideNotices mountNoticeKey={isPaused ? null : mountNoticeKey} />;
 
   // Equal side margins keep the lamp in the centre when only one side has a notch.
@@ -27,7 +29,7 @@ const DisplayContent = ({ isLandscape, isPaused, mountNoticeKey, onStop }) => {
   return (
     <View style={[styles.content, padding]}>
       <View style={styles.topStrip}>
-        <StatusStrip />
+        <StatusStrip isNarrow={size.width < PROFILE_NAME_MIN_WIDTH_PT} />
         <View style={styles.topNotices}>{isLandscape && notices}</View>
         <StopControl onStop={onStop} />
       </View>

@@ -31,25 +31,30 @@ const StatusIcon = ({ label, ...iconProps }) => (
   </View>
 );
 
-const StatusStrip = () => {
+const StatusText = (textProps) => (
+  <AppText variant="detail" numberOfLines={1} maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE} {...textProps} />
+);
+
+const StatusStrip = ({ isNarrow }) => {
   const { t } = useTranslation();
   const { profile, touchLockEnabled } = useSelector(selectSettings);
   const microphoneState = useSelector(selectMicrophoneState);
   const source = useSelector(selectActiveSource);
+  const profileName = t(`profile_${profile}_short`);
 
   return (
     <Pill style={styles.strip}>
-      <Icon name={PROFILE_ICONS[profile]} size={ICON_SIZE} />
-      <AppText variant="detail" numberOfLines={1} maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE} style={styles.profile}>
-        {t(`profile_${profile}_short`)}
-      </AppText>
+      {isNarrow ? (
+        <StatusIcon label={profileName} name={PROFILE_ICONS[profile]} />
+      ) : (
+        <>
+          <Icon name={PROFILE_ICONS[profile]} size={ICON_SIZE} />
+          <StatusText style={styles.profile}>{profileName}</StatusText>
+        </>
+      )}
       <StatusIcon label={t(`microphone_${microphoneState}`)} {...MICROPHONE_ICONS[microphoneState]} />
       {touchLockEnabled && <StatusIcon label={t('rain_lock_on')} name="lock" />}
-      {source && (
-        <AppText variant="detail" color={COLORS.text} maxFontSizeMultiplier={DISPLAY_MAX_FONT_SCALE}>
-          {t(`source_${source}`)}
-        </AppText>
-      )}
+      {source && <StatusText color={COLORS.text}>{t(`source_${source}`)}</StatusText>}
     </Pill>
   );
 };

@@ -32,12 +32,13 @@ const styles = StyleSheet.create({
   zones: {
     flexDirection: 'row',
     justifyContent: 'center',
+    gap: 8,
     alignSelf: 'stretch',
     paddingBottom: 4,
     borderBottomWidth: 1,
     borderBottomColor: COLORS.border,
   },
-  zone: { flexBasis: 92, flexShrink: 1 },
+  zone: { flexShrink: 1, minWidth: '25%' },
   centered: { textAlign: 'center' },
 });
 
