@@ -43,6 +43,7 @@ export function createKinematicsEstimator(parameters) {
       verticalMps2: getDotProduct(linearAcceleration, up),
       vibrationMps2,
       isVibrating,
+      isAtRest,
       yawRateDps,
     };
   }

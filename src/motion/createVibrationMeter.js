@@ -5,7 +5,7 @@ const APPARENT_GRAVITY_STAGE_MS = 300;
 const BASELINE_SMOOTHING_MS = 80;
 const POWER_SMOOTHING_MS = 250;
 // Above sensor noise and the sway of a person standing, below the smoothest road.
-const MIN_TRAVEL_VIBRATION_MPS2 = 0.4;
+const MIN_TRAVEL_VIBRATION_MPS2 = 0.35;
 // Quiet after this much vibration is a halt. Quiet after a mere jolt may be a smooth push, and must last longer.
 const MIN_TRAVEL_DURATION_MS = 2000;
 const HALT_REST_DELAY_MS = 500;
