@@ -1,9 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
 import { COLORS, FONTS } from '../config/theme';
 
+const MAX_FONT_SCALE = 2;
+
 /** `variant` names one of the styles below. */
-const AppText = ({ variant = 'body', color, style, ...textProps }) => (
-  <Text style={[styles[variant], color && { color }, style]} {...textProps} />
+const AppText = ({ variant = 'body', color, maxFontSizeMultiplier = MAX_FONT_SCALE, style, ...textProps }) => (
+  <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={[styles[variant], color && { color }, style]} {...textProps} />
 );
 
 // Thai stacks marks above and below its letters. A line height under 1.5 times the font size clips them.

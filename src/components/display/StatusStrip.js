@@ -54,7 +54,11 @@ const StatusStrip = ({ isNarrow }) => {
       )}
       <StatusIcon label={t(`microphone_${microphoneState}`)} {...MICROPHONE_ICONS[microphoneState]} />
       {touchLockEnabled && <StatusIcon label={t('rain_lock_on')} name="lock" />}
-      {source && <StatusText color={COLORS.text}>{t(`source_${source}`)}</StatusText>}
+      {source && (
+        <StatusText color={COLORS.text} style={styles.source}>
+          {t(`source_${source}`)}
+        </StatusText>
+      )}
     </Pill>
   );
 };
@@ -62,6 +66,7 @@ const StatusStrip = ({ isNarrow }) => {
 const styles = StyleSheet.create({
   strip: { flexShrink: 1, pointerEvents: 'none' },
   profile: { flexShrink: 1 },
+  source: { flexShrink: 0 },
 });
 
 export default StatusStrip;

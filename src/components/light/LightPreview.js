@@ -9,8 +9,10 @@ const LightPreview = ({ maxWidth = 320, children, ...lightProps }) => {
 
   return (
     <View style={styles.card}>
-      <View accessible role="img" aria-label={t('light_preview')} style={[styles.light, { maxWidth }]}>
-        <RearLight variant="preview" {...lightProps} />
+      <View accessible role="img" aria-label={t('light_preview')} style={[styles.frame, { maxWidth }]}>
+        <View style={styles.light}>
+          <RearLight variant="preview" {...lightProps} />
+        </View>
       </View>
       {children}
     </View>
@@ -27,6 +29,8 @@ const styles = StyleSheet.create({
     borderRadius: SIZES.cardRadius + 4,
     backgroundColor: LIGHT_COLORS.background,
   },
+  // Two views, because Yoga applies aspectRatio to a view's width before it applies maxWidth.
+  frame: { width: '100%' },
   light: { width: '100%', aspectRatio: 2.65 },
 });
 

@@ -23,7 +23,7 @@ const LanguageDownloadRow = ({ voiceLang }) => {
 
   const accessory =
     status === 'downloading' ? (
-      <ActivityIndicator color={COLORS.accent} aria-label={t('language_download_downloading')} />
+      <ActivityIndicator color={COLORS.accent} />
     ) : (
       <TextButton text={t(status === 'missing' ? 'download' : 'try_again')} onPress={downloadLanguage} />
     );

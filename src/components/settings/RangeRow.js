@@ -12,9 +12,10 @@ const RangeRow = ({ field: { min, max, step, fractionDigits, valueKey }, rowProp
   return (
     <Row {...rowProps} accessory={<AppText variant="label">{valueText}</AppText>}>
       <Slider
-        role="slider"
-        aria-label={rowProps.title}
-        aria-valuetext={valueText}
+        // Slider passes its props straight to the native view, which does not read the aria-* forms.
+        accessibilityRole="adjustable"
+        accessibilityLabel={rowProps.title}
+        accessibilityValue={{ text: valueText }}
         minimumValue={min}
         maximumValue={max}
         step={step}
@@ -33,7 +34,8 @@ const RangeRow = ({ field: { min, max, step, fractionDigits, valueKey }, rowProp
 };
 
 const styles = StyleSheet.create({
-  slider: { height: SIZES.touchTarget, marginVertical: -6 },
+  // In a row the Android slider, which has no height of its own, stretches to the full touch target.
+  slider: { flexDirection: 'row', height: SIZES.touchTarget, marginVertical: -6 },
 });
 
 export default RangeRow;
