@@ -91,8 +91,9 @@ export const createFakeSensorsModule = ({ platform, wrapPrompt }) => {
   };
 
   const controls = {
-    playScenario: (scenarioId, offsetMs = 0) => {
-      scenario = SCENARIOS[scenarioId];
+    /** `scenarioOrId` is a key of SCENARIOS, or an object with `getSample` such as the benchmark passes. */
+    playScenario: (scenarioOrId, offsetMs = 0) => {
+      scenario = SCENARIOS[scenarioOrId] ?? scenarioOrId;
       scenarioStartMs = Date.now() - offsetMs;
     },
     setAvailability: (availability) => Object.assign(state.availability, availability),
