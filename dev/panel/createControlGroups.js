@@ -26,6 +26,7 @@ export const createControlGroups = ({ appState, audio, battery, rotatePhone, sen
   },
   Samples: {
     Stop: () => sensors.setStalledSensors(['accelerometer', 'gyroscope']),
+    'Stop the gyroscope': () => sensors.setStalledSensors(['gyroscope']),
     Resume: () => sensors.setStalledSensors([]),
     '5 Hz': () => sensors.setSampleRate(5),
     '100 Hz': () => sensors.setSampleRate(100),

@@ -22,7 +22,7 @@ const evaluateSensors = (inputs) => {
   const { motion, measurement } = inputs;
   const failureKey = getMotionFailureKey(inputs);
   if (failureKey) return createResult('failed', failureKey);
-  if (motion.isStalled) return createResult('failed', 'setup_sensors_lost');
+  if (motion.isStalled || motion.isGyroscopeStalled) return createResult('failed', 'setup_sensors_lost');
   if (!measurement) return createResult('waiting', 'setup_sensors_waiting');
   const { sampleRateHz } = measurement;
   const isFastEnough = sampleRateHz >= MIN_SAMPLE_RATE_HZ;

@@ -29,18 +29,23 @@ const useMotionTracking = ({ autoDirection, onSample }) => {
     };
     const tracker = createMotionTracker({ profile: ride.profile, autoSensitivity: settings.autoSensitivity });
     const dispatchSample = createMotionDispatcher({ store, tracker, features });
-    const watchdog = createWatchdog(SAMPLE_TIMEOUT_MS, () =>
-      store.dispatch(updateMotion({ moving: false, braking: false, isStalled: true }))
+    const usesGyroscope = isGranted && ride.hasGyroscope;
+    const sampleWatchdog = createWatchdog(SAMPLE_TIMEOUT_MS, (isStalled) =>
+      store.dispatch(updateMotion({ moving: false, braking: false, isStalled }))
+    );
+    const gyroscopeWatchdog = createWatchdog(SAMPLE_TIMEOUT_MS, (isGyroscopeStalled) =>
+      store.dispatch(updateMotion({ isGyroscopeStalled }))
     );
 
     const stopWatching = sensors.watchMotion({
-      usesGyroscope: isGranted && ride.hasGyroscope,
+      usesGyroscope,
       usesPedometer: isGranted && ride.hasPedometer,
       onStepCount: (stepCount) => tracker.addStepCount(stepCount),
       onSample: (sample) => {
         // A sample can arrive between the pause action and this effect's cleanup.
         if (!selectIsRideActive(store.getState())) return;
-        watchdog.reset();
+        sampleWatchdog.reset();
+        if (sample.rotationRate || !usesGyroscope) gyroscopeWatchdog.reset();
         const trackerState = dispatchSample(sample);
         onSample?.(sample.timeMs, trackerState);
       },
@@ -48,7 +53,8 @@ const useMotionTracking = ({ autoDirection, onSample }) => {
 
     return () => {
       stopWatching();
-      watchdog.stop();
+      sampleWatchdog.stop();
+      gyroscopeWatchdog.stop();
     };
   }, [autoDirection, isActive, onSample, sensors, store]);
 };

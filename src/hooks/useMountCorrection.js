@@ -5,7 +5,7 @@ import { getMountCorrection } from '../helpers/displayRotation';
 import { selectMotion } from '../store/motionSlice';
 import { selectSettings } from '../store/settingsSlice';
 
-// The system rotates its layout before the tracker has confirmed the new upEdge, so the old one is ignored for this long.
+// The system changes between portrait and landscape before the tracker has confirmed the new upEdge, so the old one is ignored meanwhile.
 const LAYOUT_SETTLE_MS = 3000;
 
 /** Returns `{ rotationDeg, noticeKey }` for a screen of the measured `size`. */
@@ -14,21 +14,21 @@ const useMountCorrection = (size) => {
   const { orientation } = useSelector(selectSettings);
   const upEdge = useSelector((state) => selectMotion(state).upEdge);
   const isFlat = useSelector((state) => selectMotion(state).isFlat);
+  const isLandscape = size.width > size.height;
   const [isInverted, setIsInverted] = useState(false);
-
-  const portraitLayout = isInverted ? 'inverted-portrait' : 'portrait';
-  const layout = size.width > size.height ? 'landscape' : portraitLayout;
-  const [settledLayout, setSettledLayout] = useState(layout);
+  const [wasLandscape, setWasLandscape] = useState(isLandscape);
+  const isSettled = isLandscape === wasLandscape;
 
   useEffect(() => screen.watchInvertedLayout(setIsInverted), [screen]);
 
   useEffect(() => {
-    if (layout === settledLayout) return undefined;
-    const timer = setTimeout(() => setSettledLayout(layout), LAYOUT_SETTLE_MS);
+    if (isSettled) return undefined;
+    const timer = setTimeout(() => setWasLandscape(isLandscape), LAYOUT_SETTLE_MS);
     return () => clearTimeout(timer);
-  }, [layout, settledLayout]);
+  }, [isLandscape, isSettled]);
 
-  return getMountCorrection({ layout, orientation, upEdge: layout === settledLayout ? upEdge : null, isFlat });
+  const portraitLayout = isInverted ? 'inverted-portrait' : 'portrait';
+  return getMountCorrection({ layout: isLandscape ? 'landscape' : portraitLayout, orientation, upEdge: isSettled ? upEdge : null, isFlat });
 };
 
 export default useMountCorrection;

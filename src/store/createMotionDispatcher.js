@@ -20,10 +20,9 @@ export const createMotionDispatcher = ({ store, tracker, features }) => {
     const shown = selectMotion(store.getState());
     const moving = features.forward && state.moving;
     const braking = features.brake && state.braking;
-    const upEdge = state.upEdge ?? shown.upEdge;
-    const { isFlat } = state;
-    if (shown.isStalled || moving !== shown.moving || braking !== shown.braking || upEdge !== shown.upEdge || isFlat !== shown.isFlat) {
-      store.dispatch(updateMotion({ moving, braking, upEdge, isFlat, isStalled: false }));
+    const { upEdge, isFlat } = state;
+    if (moving !== shown.moving || braking !== shown.braking || upEdge !== shown.upEdge || isFlat !== shown.isFlat) {
+      store.dispatch(updateMotion({ moving, braking, upEdge, isFlat }));
     }
   };
 

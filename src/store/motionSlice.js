@@ -1,7 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { pauseRide, stopRide } from './rideSlice';
 
-const initialState = { moving: false, braking: false, upEdge: null, isFlat: false, isStalled: false };
+const initialState = { moving: false, braking: false, upEdge: null, isFlat: false, isStalled: false, isGyroscopeStalled: false };
 
 /** The displayed part of the tracker's state. Samples never enter the store. */
 export const motionSlice = createSlice({
@@ -12,11 +12,8 @@ export const motionSlice = createSlice({
       Object.assign(motion, payload);
     },
   },
-  extraReducers: (builder) =>
-    builder
-      // upEdge survives a pause, so that the arrows of an upside-down phone are not swapped for a second after Resume.
-      .addCase(pauseRide, ({ upEdge }) => ({ ...initialState, upEdge }))
-      .addCase(stopRide, () => initialState),
+  // The phone can be turned while the sensors are off, so a pause also discards upEdge.
+  extraReducers: (builder) => builder.addMatcher(isAnyOf(pauseRide, stopRide), () => initialState),
 });
 
 export const { updateMotion } = motionSlice.actions;

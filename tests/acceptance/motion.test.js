@@ -160,6 +160,15 @@ describe('when samples stop', () => {
     expect(phone.getCalls('sound')).toEqual(['alert']);
   });
 
+  test('from the gyroscope alone, a notice says what is lost', async () => {
+    const phone = await launchRide({ scenario: 'steadyRide' });
+
+    phone.sensors.setStalledSensors(['gyroscope']);
+    await advanceTime(1500);
+
+    expect(screen.getByText('Gyroscope stopped – no Auto Direction or cancel after turn for now')).toBeOnTheScreen();
+  });
+
   test('the ride recovers when they return', async () => {
     const phone = await launchRide({ scenario: 'steadyRide' });
     await stallSensors(phone);

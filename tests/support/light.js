@@ -23,7 +23,7 @@ export const getContentRotation = () => StyleSheet.flatten(screen.getByTestId('r
 export const getLightLayout = () => (screen.getAllByTestId('lit-chevron-left').length === 1 ? 'landscape' : 'portrait');
 
 /** Returns the time of each dark-to-lit change during the next `durationMs`. */
-export const recordFlashOnsetsMs = async (durationMs) => {
+const recordFlashOnsetsMs = async (durationMs) => {
   const intervalMs = 20;
   const samples = await sampleValues(isFlashLit, durationMs, intervalMs);
   return samples.flatMap((isLit, index) => (isLit && samples[index - 1] === false ? [index * intervalMs] : []));
