@@ -7,7 +7,7 @@ import { createSignalSoundListener } from './listeners/createSignalSoundListener
 import { createTimeoutListener } from './listeners/createTimeoutListener';
 import { motionSlice } from './motionSlice';
 import { rideSlice } from './rideSlice';
-import { changeSettings, settingsSlice } from './settingsSlice';
+import { changeSettings, resetSettings, selectSettings, settingsSlice } from './settingsSlice';
 import { signalSlice } from './signalSlice';
 import { setIsSaved, storageSlice } from './storageSlice';
 
@@ -25,6 +25,11 @@ export const createAppStore = ({ storage, haptics, sound }) => {
   listeners.startListening(createHapticsListener(haptics));
   listeners.startListening(createSignalSoundListener(sound));
   listeners.startListening(createAlertListener(sound));
+  // After a failed read the app already shows the defaults, so redux-persist would see no change to write.
+  listeners.startListening({
+    actionCreator: resetSettings,
+    effect: (action, { getState }) => settingsStorage.saveChanges(selectSettings(getState())),
+  });
 
   const store = configureStore({
     reducer: {

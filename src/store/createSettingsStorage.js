@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS, mergeSettingsRecord, parseSettingsRecord, validateSet
 
 export const SETTINGS_KEY = 'settings';
 const STORAGE_TIMEOUT_MS = 3000;
+const FIELD_NAMES = Object.keys(SETTING_FIELDS);
 
 /**
  * A redux-persist storage engine that writes only the fields that the user changed, on top of a record that it has read.
@@ -34,18 +35,18 @@ export const createSettingsStorage = ({ storage, onRecover, onWriteSettled }) =>
     }
   };
 
-  const enqueueWrite = () => {
+  const saveChanges = (changes) => {
+    for (const name of FIELD_NAMES) if (name in changes) userChanges[name] = changes[name];
     writeQueue = writeQueue.then(writeChanges);
     return writeQueue;
   };
 
   const setItem = async (key, settings) => {
-    const changedNames = Object.keys(SETTING_FIELDS).filter((name) => settings[name] !== currentSettings[name]);
+    const changedNames = FIELD_NAMES.filter((name) => settings[name] !== currentSettings[name]);
     if (changedNames.length === 0) return;
-    for (const name of changedNames) userChanges[name] = settings[name];
     currentSettings = { ...settings };
-    await enqueueWrite();
+    await saveChanges(Object.fromEntries(changedNames.map((name) => [name, settings[name]])));
   };
 
-  return { getItem: () => readSettings().catch(() => DEFAULT_SETTINGS), setItem, enqueueWrite };
+  return { getItem: () => readSettings().catch(() => DEFAULT_SETTINGS), setItem, saveChanges };
 };

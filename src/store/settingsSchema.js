@@ -1,6 +1,6 @@
 import { SETTING_FIELDS } from '../config/settingFields';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 
 const VALIDATORS = {
   toggle: (value) => typeof value === 'boolean',

@@ -15,6 +15,6 @@ export const { setIsSaved } = storageSlice.actions;
 export const retrySave =
   () =>
   (dispatch, getState, { settingsStorage }) =>
-    settingsStorage.enqueueWrite();
+    settingsStorage.saveChanges({});
 
 export const selectIsSaved = (state) => state.storage.isSaved;

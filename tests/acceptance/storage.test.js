@@ -85,6 +85,20 @@ describe.each(['reject', 'stall'])('after a read that fails with %s', (failure) 
     expect(screen.getByRole('radio', { name: 'Running / Walking' })).toBeChecked();
   });
 
+  test('a reset replaces the stored settings once they can be read', async () => {
+    const phone = await launchAfterFailedRead();
+    await pressButton('I understand');
+    await openTab('Settings');
+    await pressButton('Reset all settings');
+    await pressButton('Reset');
+    await advanceTime(6100);
+    phone.storage.setReadFailure(null);
+
+    await pressButton('Try again');
+
+    expect(await readStoredSettings()).toMatchObject({ profile: 'bicycle', safetyAcknowledged: true });
+  });
+
   test('nothing is written while reads keep failing', async () => {
     await launchAfterFailedRead();
     const storedJson = await readStoredJson();
