@@ -1,15 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashBoundary from './src/components/CrashBoundary';
 import { COLORS } from './src/config/theme';
 import { DeviceContext } from './src/context/DeviceContext';
 import LanguageProvider from './src/context/LanguageProvider';
 import StoreProvider from './src/context/StoreProvider';
 import useAppFonts from './src/hooks/useAppFonts';
 import RootNavigator from './src/navigation/RootNavigator';
-import CrashScreen from './src/screens/CrashScreen';
 
 const App = ({ device }) => {
   const areFontsSettled = useAppFonts();
@@ -21,9 +20,7 @@ const App = ({ device }) => {
         <SafeAreaProvider>
           <LanguageProvider>
             <StoreProvider>
-              <ErrorBoundary FallbackComponent={CrashScreen} onError={device.screen.hideSplash}>
-                {areFontsSettled && <RootNavigator />}
-              </ErrorBoundary>
+              <CrashBoundary>{areFontsSettled && <RootNavigator />}</CrashBoundary>
             </StoreProvider>
           </LanguageProvider>
         </SafeAreaProvider>

@@ -3,12 +3,12 @@ import { useDevice } from '../context/DeviceContext';
 import useAppStateChange from './useAppStateChange';
 
 const useMaxBrightness = () => {
-  const { brightness } = useDevice();
+  const { brightness, system } = useDevice();
 
   useEffect(() => {
-    brightness.raise();
+    if (system.getAppState() !== 'background') brightness.raise();
     return brightness.release;
-  }, [brightness]);
+  }, [brightness, system]);
 
   useAppStateChange((appState) => {
     if (appState === 'active') brightness.raise();

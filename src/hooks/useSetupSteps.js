@@ -1,13 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../context/DeviceContext';
 import { getSetupSteps } from '../helpers/setupSteps';
 import { selectMotion } from '../store/motionSlice';
 import { selectRide } from '../store/rideSlice';
 import { selectSettings } from '../store/settingsSlice';
-import { selectSignal } from '../store/signalSlice';
+import { cancelSignal, selectSignal } from '../store/signalSlice';
 
 const STEP_TIMEOUT_MS = 60000;
+const VOICE_SIGNAL_DURATION_MS = 3000;
 
 /** Returns true from the first render in which `condition` holds. */
 const useLatch = (condition) => {
@@ -38,6 +39,7 @@ const useSetupSteps = ({ measurement, mountNoticeKey }) => {
   const motion = useSelector(selectMotion);
   const settings = useSelector(selectSettings);
   const { mode, source } = useSelector(selectSignal);
+  const dispatch = useDispatch();
   const [timedOutIds, setTimedOutIds] = useState([]);
 
   const observations = {
@@ -55,6 +57,13 @@ const useSetupSteps = ({ measurement, mountNoticeKey }) => {
     const timer = setTimeout(() => setTimedOutIds((ids) => [...ids, currentId]), STEP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [currentId, isActive]);
+
+  // A voice signal outranks Auto Direction, and would block the turn step for its whole timeout.
+  useEffect(() => {
+    if (source !== 'voice') return undefined;
+    const timer = setTimeout(() => dispatch(cancelSignal()), VOICE_SIGNAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, mode, source]);
 
   usePassFeedback(steps);
 

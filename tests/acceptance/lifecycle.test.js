@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import * as displayRotation from '../../src/helpers/displayRotation';
 import { launchApp, launchRide, leaveAndReturn, pressButton } from '../support/app';
 import { holdStop, holdThird } from '../support/gestures';
 import { getSignal, isDisplayOpen } from '../support/light';
@@ -18,6 +19,26 @@ describe('Start', () => {
     const phone = await launchRide();
 
     expect(phone.screen.isAwake()).toBe(true);
+  });
+
+  test('keeps the microphone closed when voice is switched off before the ride opens', async () => {
+    const phone = await launchApp({ settings: { voiceEnabled: true } });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+    fireEvent.press(screen.getByRole('switch', { name: 'Voice commands' }));
+    await advanceTime(2000);
+
+    expect([isDisplayOpen(), phone.speech.getStartCalls()]).toEqual([true, []]);
+  });
+
+  test('opens paused at normal brightness when the user has left the app meanwhile', async () => {
+    const phone = await launchApp({ settings: {} });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+    await runAction(phone.appState.leaveApp);
+
+    expect(screen.getByText(PAUSED_TEXT)).toBeOnTheScreen();
+    expect(phone.screen.getBrightness()).toBe(0.4);
   });
 
   test('does not open paused after permission prompts', async () => {
@@ -154,7 +175,7 @@ test('a call banner leaves the signal and the brightness on', async () => {
   expect([getSignal(), phone.screen.getBrightness()]).toEqual(['left', 1]);
 });
 
-test(`the ${Platform.OS} back action does not end the ride`, async () => {
+test('the back button does not end the ride', async () => {
   const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
   await launchRide();
   const [, handleBackPress] = addListenerSpy.mock.lastCall;
@@ -162,6 +183,25 @@ test(`the ${Platform.OS} back action does not end the ride`, async () => {
   await runAction(handleBackPress);
 
   expect(isDisplayOpen()).toBe(true);
+});
+
+test('the swipe-back gesture is disabled on the Rear Display', async () => {
+  await launchRide();
+
+  const displayScreens = screen.root.findAll(({ props }) => props.stackPresentation === 'fullScreenModal');
+  expect(displayScreens[0].props.gestureEnabled).toBe(false);
+});
+
+test('a crash in the first render of the Rear Display releases the orientation lock', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(displayRotation, 'getMountCorrection').mockImplementation(() => {
+    throw new Error('Simulated render failure.');
+  });
+
+  const phone = await launchRide({ settings: { orientation: 'landscape' } });
+
+  expect(screen.getByText('The light is off')).toBeOnTheScreen();
+  expect(phone.screen.isOrientationLocked()).toBe(false);
 });
 
 describe('a crash on the Rear Display', () => {

@@ -62,6 +62,15 @@ test('a spoken command passes the voice step', async () => {
   expect(getStepLabel('voice')).toContain('Passed.');
 });
 
+test('a command spoken first does not block the turn step', async () => {
+  const phone = await launchSetupCheck({ scenario: 'leftTurn', settings: VOICE_ON });
+
+  await speakText(phone, 'turn right');
+  await advanceTime(13000);
+
+  expect(getStepLabel('turn')).toContain('Passed.');
+});
+
 test('a left turn lights the left arrow although Auto Direction is off', async () => {
   await launchSetupCheck({ scenario: 'leftTurn' });
 
