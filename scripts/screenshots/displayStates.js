@@ -77,6 +77,7 @@ export const DISPLAY_STATES = {
   'notice-no-gyroscope': createNoticeState('notice_no_gyroscope', [REMOVE_GYROSCOPE]),
   'notice-motion-denied': createNoticeState('notice_motion_denied', [['sensors', 'setPromptAnswer', 'denied']], { profile: 'running' }),
   'notice-sensors-lost': createNoticeState('notice_sensors_lost', [['sensors', 'setStalledSensors', ['accelerometer']]]),
+  'notice-gyroscope-lost': createNoticeState('notice_gyroscope_lost', [['sensors', 'setStalledSensors', ['gyroscope']]]),
   'notice-voice-denied': createNoticeState('notice_voice_denied', [REFUSE_VOICE], VOICE_ON),
   'notice-voice-language': createNoticeState('notice_voice_language_missing', [['speech', 'setInstalledLanguages', []]], VOICE_ON),
   'notice-voice-failing': {

@@ -22,8 +22,8 @@ const TABS = [
 const TAB_BAR_HEIGHT_PT = { portrait: 56, landscape: 49 };
 
 // The default button has no pressed state on iOS.
-const renderTabButton = ({ children, style, onPress, 'aria-label': label, 'aria-selected': isSelected }) => (
-  <Touchable role="tab" label={label} aria-selected={isSelected} style={style} onPress={onPress}>
+const renderTabButton = ({ children, role, style, onPress, 'aria-label': label, 'aria-selected': isSelected }) => (
+  <Touchable role={role} label={label} aria-selected={isSelected} style={style} onPress={onPress}>
     {children}
   </Touchable>
 );

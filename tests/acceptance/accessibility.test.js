@@ -56,6 +56,27 @@ test.each([
   expect(isDisplayOpen()).toBe(false);
 });
 
+test("VoiceOver's double tap on Stop ends the ride", async () => {
+  await launchRide();
+
+  await runAction(() => fireEvent(screen.getByLabelText('Stop the ride'), 'accessibilityTap'));
+
+  expect(isDisplayOpen()).toBe(false);
+});
+
+test.each([
+  [1.5, 'increment', '1.6 Hz'],
+  [1.5, 'decrement', '1.4 Hz'],
+  [2.5, 'increment', '2.5 Hz'],
+])('from %s Hz the slider action %s gives %s', async (flashHz, actionName, expectedText) => {
+  await launchApp({ settings: { flashHz } });
+  await openTab('Settings');
+
+  await performAction('Flash rate', actionName);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('each signal change is announced', async () => {
   await launchRide();
   AccessibilityInfo.announceForAccessibility.mockClear();

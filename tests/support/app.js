@@ -70,7 +70,8 @@ export const pressControl = async (role, name) => {
 };
 
 export const pressButton = (name) => pressControl('button', name);
-export const openTab = (name) => pressControl('tab', name);
+// iOS has no tab trait, so a tab is a button there.
+export const openTab = (name) => pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 /** Launches the app and opens a ride screen with `buttonName`, replaying `scenario`. The other options are launchApp's. */
 const launchAndOpen = async (buttonName, { scenario = 'atRest', settings = {}, ...launchOptions } = {}) => {

@@ -10,7 +10,6 @@ import Pill from '../Pill';
 
 const STOP_DURATION_MS = 2000;
 const STOP_MAX_DRIFT_PT = 80;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** Calls `onStop` after a 2 s hold, and fills from the left meanwhile. */
 const StopControl = ({ onStop }) => {
@@ -39,7 +38,9 @@ const StopControl = ({ onStop }) => {
         accessible
         role="button"
         aria-label={t('action_stop')}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        // TalkBack's double tap sends the action, and VoiceOver's calls onAccessibilityTap.
+        accessibilityActions={[{ name: 'activate', label: t('action_stop') }]}
+        onAccessibilityTap={() => onStop()}
         onAccessibilityAction={() => onStop()}
         collapsable={false}
         style={styles.target}
