@@ -45,13 +45,15 @@ const jobs = PHONES.flatMap((phone) =>
 
 const { openApp, closePreview } = await startPreview();
 
-const captureState = async ({ path, reachState, settings, viewport, insets, platform, language, hasLargeText }) => {
+const captureState = async ({ path, reachState, subjectKey, settings, viewport, insets, platform, language, hasLargeText }) => {
   const storedSettings = { safetyAcknowledged: true, ...settings };
   const { page } = await openApp({ viewport, insets, platform, language, settings: storedSettings, deviceScaleFactor: 2 });
   try {
     await page.addStyleTag({ content: LIT_PHASE_CSS });
-    await reachState?.(createDriver(page, language));
+    const driver = createDriver(page, language);
+    await reachState?.(driver);
     if (hasLargeText) await page.evaluate(enlargeText);
+    if (subjectKey) await driver.scrollToText(subjectKey);
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path });
     console.log(path);

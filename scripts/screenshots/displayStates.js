@@ -66,7 +66,7 @@ export const DISPLAY_STATES = {
       await driver.page.waitForTimeout(400);
     },
   },
-  'display-mount-upside-down': createMountState('upsideDownMount'),
+  'display-mount-upside-down': { ...createMountState('upsideDownMount'), isPortraitOnly: true },
   'display-mount-sideways': createMountState('sidewaysMount'),
   'notice-flat': createNoticeState('notice_mount_flat', [LIE_FLAT]),
   'notice-sideways': {

@@ -1,18 +1,18 @@
 const createDemoState = (...buttonKeys) => ({
+  subjectKey: 'demo_subtitle',
   reachState: async (driver) => {
     await driver.openTab('demo');
     for (const key of buttonKeys) await driver.pressButton(key);
-    await driver.scrollToText('demo_subtitle');
   },
 });
 
 const createSettingsState = (textKey, { fakeCalls = [], buttonKey, ...options } = {}) => ({
   ...options,
+  subjectKey: textKey,
   reachState: async (driver) => {
     for (const call of fakeCalls) await driver.controlFake(...call);
     await driver.openTab('settings');
     if (buttonKey) await driver.pressButton(buttonKey);
-    await driver.scrollToText(textKey);
   },
 });
 

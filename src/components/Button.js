@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 
 const VARIANTS = {
   primary: { backgroundColor: COLORS.accent, color: COLORS.background, flexGrow: 4, textVariant: 'button' },
-  selected: { backgroundColor: COLORS.accentSurface, color: COLORS.accent, flexGrow: 4, textVariant: 'button' },
+  selected: { backgroundColor: COLORS.accentSurface, borderColor: COLORS.accent, color: COLORS.accent, flexGrow: 4, textVariant: 'button' },
   secondary: { backgroundColor: COLORS.border, color: COLORS.text, flexGrow: 1, textVariant: 'label' },
   danger: { backgroundColor: COLORS.dangerSurface, color: COLORS.danger, flexGrow: 1, textVariant: 'label' },
 };
@@ -31,9 +31,11 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
+    gap: 6,
     minHeight: SIZES.buttonHeight,
-    paddingHorizontal: SIZES.cardPadding,
+    paddingHorizontal: 10,
+    borderWidth: 2,
+    borderColor: 'transparent',
     borderRadius: SIZES.buttonHeight / 2,
   },
   label: { flexShrink: 1, textAlign: 'center' },

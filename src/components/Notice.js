@@ -17,14 +17,17 @@ const Notice = ({ icon, text, action, maxFontSizeMultiplier }) => (
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SIZES.gap,
+    alignContent: 'center',
+    columnGap: SIZES.gap,
     minHeight: 44,
     paddingHorizontal: 14,
     borderRadius: 16,
     backgroundColor: COLORS.card,
   },
-  text: { flex: 1, paddingVertical: 6 },
+  // An action that would leave the text less than this width wraps below it.
+  text: { flexGrow: 1, flexBasis: '54%', paddingVertical: 6 },
 });
 
 export default Notice;

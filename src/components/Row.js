@@ -30,14 +30,17 @@ const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: COLORS.border },
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SIZES.gap,
+    alignContent: 'center',
+    columnGap: SIZES.gap,
     minHeight: SIZES.rowHeight,
     paddingHorizontal: SIZES.cardPadding,
     paddingVertical: 8,
   },
   lineAboveChildren: { minHeight: 44, paddingBottom: 6 },
-  texts: { flex: 1 },
+  // An accessory that would leave the texts less than this width wraps below them.
+  texts: { flexGrow: 1, flexBasis: '50%' },
   children: { paddingHorizontal: SIZES.cardPadding, paddingBottom: SIZES.gap },
 });
 

@@ -11,7 +11,7 @@ const COMPACT_MAX_SIDE_PT = 360;
 
 /**
  * The frame of every screen but the Rear Display. `pinnedNotice` and `footer` stay in view while the rest scrolls.
- * In landscape a screen with a `preview` has two columns: the header, preview and footer, then `children`.
+ * In landscape a screen with a `preview` has two columns: the header, preview and footer, then `notices` and `children`.
  */
 const Screen = ({ notices, pinnedNotice, preview, footer, children, ...headerProps }) => {
   const insets = useSafeAreaInsets();
@@ -31,7 +31,7 @@ const Screen = ({ notices, pinnedNotice, preview, footer, children, ...headerPro
       <View style={styles.column}>
         <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
           <ScreenHeader {...headerProps} isCompact={hasTwoColumns || Math.min(size.width, size.height) < COMPACT_MAX_SIDE_PT} />
-          {notices}
+          {!hasTwoColumns && notices}
           {preview}
           {!hasTwoColumns && children}
         </ScrollView>
@@ -45,6 +45,7 @@ const Screen = ({ notices, pinnedNotice, preview, footer, children, ...headerPro
       {hasTwoColumns && (
         <View style={styles.column}>
           <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
+            {notices}
             {children}
           </ScrollView>
         </View>

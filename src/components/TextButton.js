@@ -5,14 +5,14 @@ import Touchable from './Touchable';
 
 const TextButton = ({ text, label = text, onPress }) => (
   <Touchable label={label} onPress={onPress} style={styles.button}>
-    <AppText variant="smallLabel" color={COLORS.accent} maxFontSizeMultiplier={1.4}>
+    <AppText variant="smallLabel" color={COLORS.accent}>
       {text}
     </AppText>
   </Touchable>
 );
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'flex-end', justifyContent: 'center' },
+  button: { alignItems: 'flex-end', justifyContent: 'center', marginLeft: 'auto' },
 });
 
 export default TextButton;

@@ -36,9 +36,9 @@ const RideScreen = () => {
       accessory={battery.percent !== null && <BatteryBadge {...battery} isLow={isLow} />}
       notices={
         <>
+          {touchLockEnabled && <RainLockNotice />}
           {!isSaved && <SaveFailureNotice />}
           {isLow && <Notice icon="battery" text={t('notice_battery_before_start', { percent: battery.percent })} />}
-          {touchLockEnabled && <RainLockNotice />}
         </>
       }
       preview={<TouchGuide isTouchLocked={touchLockEnabled} />}

@@ -96,7 +96,7 @@ describe('sensor access', () => {
   describe.each([
     ['refused step access', refuseSteps, 'Motion access denied – forward, brake and automatic signals are off'],
     ['no accelerometer', removeSensor('accelerometer'), 'No motion sensor – forward, brake and automatic signals are off'],
-    ['no gyroscope', removeSensor('gyroscope'), 'No gyroscope – Auto Direction and cancel after turn are off'],
+    ['no gyroscope', removeSensor('gyroscope'), 'No gyroscope – switch the arrows on and off yourself'],
   ])('with %s', (description, preparePhone, expectedNotice) => {
     test('a notice is shown', async () => {
       await launchRide({ settings: { profile: 'running' }, preparePhone });
@@ -166,7 +166,7 @@ describe('when samples stop', () => {
     phone.sensors.setStalledSensors(['gyroscope']);
     await advanceTime(1500);
 
-    expect(screen.getByText('Gyroscope stopped – no Auto Direction or cancel after turn for now')).toBeOnTheScreen();
+    expect(screen.getByText('Gyroscope stopped – switch the arrows on and off yourself')).toBeOnTheScreen();
   });
 
   test('the ride recovers when they return', async () => {

@@ -90,8 +90,8 @@ test('the correction works when step access is refused', async () => {
 });
 
 test.each([
-  ['sidewaysMount', 'portrait', 'Arrows are sideways – mount the phone in portrait, or choose Auto orientation'],
-  ['steadyRide', 'landscape', 'Arrows are sideways – mount the phone in landscape, or choose Portrait orientation'],
+  ['sidewaysMount', 'portrait', 'Arrows are sideways – mount the phone in portrait'],
+  ['steadyRide', 'landscape', 'Arrows are sideways – mount the phone in landscape'],
   ['lyingFlat', 'auto', FLAT_TEXT],
 ])('%s with orientation %s shows a notice', async (scenario, orientation, expectedNotice) => {
   await launchMountedRide({ scenario, settings: { orientation } });
@@ -109,7 +109,7 @@ test('several notices cycle one at a time: mount, motion, voice, battery', async
 
   expect(await recordChanges(() => screen.getByRole('alert').props.children, 18000, 1000)).toEqual([
     FLAT_TEXT,
-    'No gyroscope – Auto Direction and cancel after turn are off',
+    'No gyroscope – switch the arrows on and off yourself',
     'Voice language not available offline',
     'Battery low – 20% or less left',
     FLAT_TEXT,

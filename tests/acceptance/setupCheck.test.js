@@ -14,7 +14,7 @@ test('every step waits at first', async () => {
   await launchSetupCheck({ settings: VOICE_ON });
 
   expect(['mount', 'sensors', 'turn', 'brake', 'voice'].map(getStepLabel)).toEqual([
-    'Phone is upright. Waiting. Mount it and let go',
+    'Phone position. Waiting. Mount it upright and let go',
     'Motion sensors. Waiting. Measuring…',
     'Turn to your left. Waiting. The left arrow should light up',
     'Roll forward and brake. Waiting. The light should turn bright red',
@@ -23,9 +23,9 @@ test('every step waits at first', async () => {
 });
 
 test.each([
-  ['mount', 'atRest', 4000, 'Phone is upright. Passed. Portrait, tilted 0°'],
-  ['mount', 'sidewaysMount', 4000, 'Phone is upright. Passed. Landscape'],
-  ['mount', 'lyingFlat', 4000, 'Phone is upright. Failed. Phone is lying flat'],
+  ['mount', 'atRest', 4000, 'Phone position. Passed. Portrait, tilted 0°'],
+  ['mount', 'sidewaysMount', 4000, 'Phone position. Passed. Landscape'],
+  ['mount', 'lyingFlat', 4000, 'Phone position. Failed. Phone is lying flat'],
   ['sensors', 'atRest', 2000, 'Motion sensors. Passed. 100 readings a second'],
   ['turn', 'leftTurn', 16000, 'Turn to your left. Passed.'],
   ['turn', 'rightTurn', 12000, 'Turn to your left. Failed. That read as a right turn.'],

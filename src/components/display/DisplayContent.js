@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { selectLightProps } from '../../store/selectLightProps';
@@ -9,14 +9,17 @@ import StatusStrip from './StatusStrip';
 import StopControl from './StopControl';
 
 const EDGE_MARGIN_PT = 8;
-const PROFILE_NAME_MIN_WIDTH_PT = 375;
+// In landscape the notice shares the top strip.
+const PROFILE_NAME_MIN_WIDTH_PT = { portrait: 375, landscape: 700 };
 
 const LiveLight = ({ variant }) => <RearLight variant={variant} {...useSelector(selectLightProps)} />;
 
 /** Everything drawn on the Rear Display. Only Stop and Resume take touches; the rest reach the SignalSurface below. */
 const DisplayContent = ({ size, isPaused, mountNoticeKey, onStop }) => {
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const isLandscape = size.width > size.height;
+  const layout = isLandscape ? 'landscape' : 'portrait';
   const notices = <RideNotices mountNoticeKey={isPaused ? null : mountNoticeKey} />;
 
   // Equal side margins keep the lamp in the centre when only one side has a notch.
@@ -29,12 +32,12 @@ const DisplayContent = ({ size, isPaused, mountNoticeKey, onStop }) => {
   return (
     <View style={[styles.content, padding]}>
       <View style={styles.topStrip}>
-        <StatusStrip isNarrow={size.width < PROFILE_NAME_MIN_WIDTH_PT} />
+        <StatusStrip isNarrow={size.width / fontScale < PROFILE_NAME_MIN_WIDTH_PT[layout]} />
         <View style={styles.topNotices}>{isLandscape && notices}</View>
         <StopControl onStop={onStop} />
       </View>
       <View style={styles.lightArea}>
-        <LiveLight variant={isLandscape ? 'landscape' : 'portrait'} />
+        <LiveLight variant={layout} />
         {isPaused && <PausedPanel isLandscape={isLandscape} />}
       </View>
       {!isLandscape && <View style={styles.bottomNotices}>{notices}</View>}

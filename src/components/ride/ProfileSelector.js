@@ -18,7 +18,6 @@ const ProfileSelector = () => {
           role="radio"
           aria-checked={value === profile}
           isSelected={value === profile}
-          columnCount={2}
           icon={PROFILE_ICONS[value]}
           label={t(labelKey)}
           onPress={() => dispatch(changeSettings({ profile: value }))}

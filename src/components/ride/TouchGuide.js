@@ -4,42 +4,35 @@ import { COLORS } from '../../config/theme';
 import AppText from '../AppText';
 import LightPreview from '../light/LightPreview';
 
-const ZONES = ['left', 'hazard', 'right'];
+const LIGHT_WIDTH_PT = 200;
+const ZONE_MODES = ['left', 'hazard', 'right'];
 
-/** Teaches the gestures of the Rear Display: each caption stands under the third that it describes. */
+/** Teaches the gestures of the Rear Display: each caption stands under the third that starts its signal. */
 const TouchGuide = ({ isTouchLocked }) => {
   const { t } = useTranslation();
 
   return (
-    <LightPreview mode="left" moving maxWidth={216}>
+    <LightPreview mode="left" moving maxWidth={LIGHT_WIDTH_PT}>
       {!isTouchLocked && (
         <View style={styles.zones}>
-          {ZONES.map((zone) => (
-            <AppText key={zone} variant="detail" color={COLORS.text} style={[styles.zone, styles.centered]}>
-              {t(`guide_hold_${zone}`)}
+          {ZONE_MODES.map((mode) => (
+            <AppText key={mode} variant="detail" color={COLORS.accent} style={styles.zone}>
+              {t(`signal_${mode}`)}
             </AppText>
           ))}
         </View>
       )}
-      <AppText variant="detail" style={styles.centered}>
-        {t(isTouchLocked ? 'guide_stop' : 'guide_cancel_and_stop')}
+      <AppText variant="detail" style={styles.instructions}>
+        {t(isTouchLocked ? 'guide_stop' : 'guide_gestures')}
       </AppText>
     </LightPreview>
   );
 };
 
 const styles = StyleSheet.create({
-  zones: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: 8,
-    alignSelf: 'stretch',
-    paddingBottom: 4,
-    borderBottomWidth: 1,
-    borderBottomColor: COLORS.border,
-  },
-  zone: { flexShrink: 1, minWidth: '25%' },
-  centered: { textAlign: 'center' },
+  zones: { flexDirection: 'row', gap: 8 },
+  zone: { minWidth: LIGHT_WIDTH_PT / 3 - 8, textAlign: 'center' },
+  instructions: { textAlign: 'center' },
 });
 
 export default TouchGuide;

@@ -6,6 +6,8 @@ import { useDevice } from '../../context/DeviceContext';
 import Row from '../Row';
 import TextButton from '../TextButton';
 
+const ACTION_KEYS = { missing: 'download', pending: 'check_again', failed: 'try_again' };
+
 /** Offers Android's own download of the offline model for `voiceLang`. */
 const LanguageDownloadRow = ({ voiceLang }) => {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ const LanguageDownloadRow = ({ voiceLang }) => {
     status === 'downloading' ? (
       <ActivityIndicator color={COLORS.accent} />
     ) : (
-      <TextButton text={t(status === 'missing' ? 'download' : 'try_again')} onPress={downloadLanguage} />
+      <TextButton text={t(ACTION_KEYS[status])} onPress={downloadLanguage} />
     );
 
   return (

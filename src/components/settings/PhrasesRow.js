@@ -17,7 +17,7 @@ const PhrasesRow = ({ voiceLang }) => {
         {Object.entries(COMMAND_ICONS).map(([command, icon]) => (
           <View key={command} style={styles.phrase}>
             <Icon name={icon} size={16} color={COLORS.accent} />
-            <AppText variant="detail" color={COLORS.text} accessibilityLanguage={voiceLang}>
+            <AppText variant="detail" color={COLORS.text} accessibilityLanguage={voiceLang} style={styles.text}>
               “{PHRASES[voiceLang][command]}”
             </AppText>
           </View>
@@ -29,12 +29,13 @@ const PhrasesRow = ({ voiceLang }) => {
 
 const styles = StyleSheet.create({
   phrases: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  text: { flex: 1 },
   phrase: {
     flexDirection: 'row',
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    minWidth: '46%',
+    flexBasis: '46%',
     padding: 8,
     borderRadius: 11,
     backgroundColor: COLORS.background,
