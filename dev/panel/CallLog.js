@@ -27,6 +27,7 @@ const CallLog = ({ watchCalls, isVisible }) => {
 
 const styles = StyleSheet.create({
   log: {
+    flexShrink: 0,
     height: MAX_LINE_COUNT * 16 + 16,
     padding: 8,
     fontSize: 12,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { COLORS } from '../../src/config/theme';
+import { COLORS, FONTS } from '../../src/config/theme';
 
 /** One button for each entry of `actions`. The last one pressed stays marked. */
 const ControlGroup = ({ title, actions, children }) => {
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: { padding: 8, borderWidth: 1, borderColor: COLORS.control, borderRadius: 8, backgroundColor: COLORS.control },
   lastButton: { borderColor: COLORS.accent },
-  label: { color: COLORS.text, fontSize: 13 },
+  label: { color: COLORS.text, fontFamily: FONTS.regular, fontSize: 13 },
 });
 
 export default ControlGroup;
