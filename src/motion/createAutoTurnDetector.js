@@ -2,7 +2,7 @@ import { createHeadingHistory } from './createHeadingHistory.js';
 
 const TURN_ANGLES_DEG = { low: 60, medium: 45, high: 30 };
 const TURN_WINDOW_MS = 4000;
-const SIGNAL_DURATION_MS = 3000;
+export const AUTO_SIGNAL_DURATION_MS = 3000;
 const COOL_DOWN_MS = 10000;
 
 /** Auto Direction: reports a turn for 3 s, then ignores the heading for 10 s. */
@@ -13,9 +13,9 @@ export function createAutoTurnDetector(autoSensitivity) {
   let startMs = -Infinity;
 
   function update({ nowMs, headingDeg, isHeadingValid, canConfirmTurn }) {
-    if (nowMs - startMs >= SIGNAL_DURATION_MS) direction = null;
+    if (nowMs - startMs >= AUTO_SIGNAL_DURATION_MS) direction = null;
     const { left, right } = history.addHeading(nowMs, headingDeg);
-    if (!isHeadingValid || nowMs - startMs < SIGNAL_DURATION_MS + COOL_DOWN_MS) {
+    if (!isHeadingValid || nowMs - startMs < AUTO_SIGNAL_DURATION_MS + COOL_DOWN_MS) {
       history.restart();
     } else if (canConfirmTurn && Math.max(left, right) >= turnAngleDeg) {
       direction = left > right ? 'left' : 'right';

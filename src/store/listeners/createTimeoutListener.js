@@ -1,6 +1,5 @@
+import { AUTO_SIGNAL_DURATION_MS } from '../../motion/createAutoTurnDetector';
 import { cancelSignal, isTurnMode } from '../signalSlice';
-
-const AUTO_SIGNAL_DURATION_MS = 3000;
 
 /** Ends a turn signal after its timeout. Hazard has none. */
 export const createTimeoutListener = () => {
