@@ -33,9 +33,9 @@ const useMotionTracking = ({ autoDirection, onSample }) => {
     const sampleWatchdog = createWatchdog(SAMPLE_TIMEOUT_MS, (isStalled) =>
       store.dispatch(updateMotion({ moving: false, braking: false, isStalled }))
     );
-    const gyroscopeWatchdog = createWatchdog(SAMPLE_TIMEOUT_MS, (isGyroscopeStalled) =>
-      store.dispatch(updateMotion({ isGyroscopeStalled }))
-    );
+    const gyroscopeWatchdog = usesGyroscope
+      ? createWatchdog(SAMPLE_TIMEOUT_MS, (isGyroscopeStalled) => store.dispatch(updateMotion({ isGyroscopeStalled })))
+      : null;
 
     const stopWatching = sensors.watchMotion({
       usesGyroscope,
@@ -45,7 +45,7 @@ const useMotionTracking = ({ autoDirection, onSample }) => {
         // A sample can arrive between the pause action and this effect's cleanup.
         if (!selectIsRideActive(store.getState())) return;
         sampleWatchdog.reset();
-        if (sample.rotationRate || !usesGyroscope) gyroscopeWatchdog.reset();
+        if (sample.rotationRate) gyroscopeWatchdog?.reset();
         const trackerState = dispatchSample(sample);
         onSample?.(sample.timeMs, trackerState);
       },
@@ -54,7 +54,7 @@ const useMotionTracking = ({ autoDirection, onSample }) => {
     return () => {
       stopWatching();
       sampleWatchdog.stop();
-      gyroscopeWatchdog.stop();
+      gyroscopeWatchdog?.stop();
     };
   }, [autoDirection, isActive, onSample, sensors, store]);
 };
