@@ -13,9 +13,9 @@ const getMotionNoticeKey = (ride, motion, settings) => {
   if (!ride.hasAccelerometer) return 'notice_no_accelerometer';
   if (!ride.permissionsGranted.motion) return 'notice_motion_denied';
   if (motion.isStalled) return 'notice_sensors_lost';
-  if (!settings.autoDirection && !settings.autoCancelEnabled) return null;
-  if (!ride.hasGyroscope) return 'notice_no_gyroscope';
-  return motion.isGyroscopeStalled ? 'notice_gyroscope_lost' : null;
+  if (motion.isGyroscopeStalled) return 'notice_gyroscope_lost';
+  if (!ride.hasGyroscope && (settings.autoDirection || settings.autoCancelEnabled)) return 'notice_no_gyroscope';
+  return null;
 };
 
 /** The motion, voice and battery notices of the ride, most important first, as `{ icon, textKey, percent? }`. */
