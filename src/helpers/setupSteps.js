@@ -1,7 +1,7 @@
 import { isQuarterTurn, ROTATION_DEG_BY_EDGE } from './displayRotation';
 
-// The detectors lose accuracy below this rate.
-const MIN_SAMPLE_RATE_HZ = 25;
+// Road vibration aliases below about 50 Hz and hides brakes. A 50 Hz sensor can measure slightly less.
+const MIN_SAMPLE_RATE_HZ = { bicycle: 45, running: 25 };
 
 const createResult = (status, detailKey, values) => ({ status, detailKey, values });
 
@@ -19,13 +19,13 @@ const evaluateMount = ({ ride, motion, mountNoticeKey, measurement }) => {
 };
 
 const evaluateSensors = (inputs) => {
-  const { motion, measurement } = inputs;
+  const { ride, motion, measurement } = inputs;
   const failureKey = getMotionFailureKey(inputs);
   if (failureKey) return createResult('failed', failureKey);
   if (motion.isStalled || motion.isGyroscopeStalled) return createResult('failed', 'setup_sensors_lost');
   if (!measurement) return createResult('waiting', 'setup_sensors_waiting');
   const { sampleRateHz } = measurement;
-  const isFastEnough = sampleRateHz >= MIN_SAMPLE_RATE_HZ;
+  const isFastEnough = sampleRateHz >= MIN_SAMPLE_RATE_HZ[ride.profile];
   return createResult(isFastEnough ? 'passed' : 'failed', isFastEnough ? 'setup_sensors_passed' : 'setup_sensors_slow', { sampleRateHz });
 };
 

@@ -54,6 +54,18 @@ test.each([
   expect(getStepLabel(stepId)).toContain(expectedLabel);
 });
 
+test.each([
+  ['bicycle', 25, 'Failed.'],
+  ['bicycle', 50, 'Passed.'],
+  ['running', 25, 'Passed.'],
+])('the sensors step for %s at %s Hz reads "%s"', async (profile, sampleRateHz, expectedStatus) => {
+  await launchSetupCheck({ settings: { profile }, preparePhone: ({ sensors }) => sensors.setSampleRate(sampleRateHz) });
+
+  await advanceTime(2000);
+
+  expect(getStepLabel('sensors')).toContain(expectedStatus);
+});
+
 test('a spoken command passes the voice step', async () => {
   const phone = await launchSetupCheck({ settings: VOICE_ON });
 
